@@ -1,0 +1,73 @@
+import type { Storage } from '../services/storage/Storage';
+import { TASKS } from '../tasks';
+import { drawMaterial, reviseMaterial } from '../tasks/material';
+import { applicableOptions } from '../tasks/options';
+import type { Session, SessionSettings } from '../types/session';
+import { seededRandom } from '../utils/random';
+import { itemsAsked } from './history';
+import { Journal } from './Journal';
+import type { PlaybackServices } from './Playback';
+import { type RunnerServices, SessionRunner } from './SessionRunner';
+
+export interface SessionServices extends PlaybackServices {
+  storage: Storage;
+  newId: () => string;
+  newSeed: () => number;
+}
+
+async function materialFor(
+  { clientId, settings, seed }: Session,
+  { storage, clock, newId }: SessionServices,
+): Promise<Pick<RunnerServices, 'drawRun' | 'revise'>> {
+  const source = { records: await storage.clients.records(clientId), now: clock.date() };
+  const random = settings.randomize ? seededRandom(seed) : null;
+  return {
+    async drawRun(chosen) {
+      const options = applicableOptions(chosen);
+      const exposure = await storage.results.exposure(clientId, options.taskType);
+      return { id: newId(), options, ...drawMaterial(options, source, exposure, random) };
+    },
+    revise: (history) =>
+      Object.fromEntries(
+        history.runs
+          .filter(({ options }) => TASKS[options.taskType].source !== 'bundled')
+          .map((run) => [run.id, reviseMaterial(run, itemsAsked(history, run), source, random)]),
+      ),
+  };
+}
+
+/** Draws the material and stores the session, abandoning the client's unfinished one. Returns its id. */
+export async function createSession(
+  clientId: string,
+  settings: SessionSettings,
+  services: SessionServices,
+): Promise<string> {
+  const { storage, clock, newId, newSeed } = services;
+  const session: Session = {
+    id: newId(),
+    clientId,
+    startedAt: clock.date(),
+    endedAt: null,
+    status: 'inProgress',
+    settings,
+    seed: newSeed(),
+    note: '',
+  };
+  const { drawRun } = await materialFor(session, services);
+  const journal = new Journal([], settings.delayMs, clock, (change) =>
+    storage.sessions.create(session, change),
+  );
+  await journal.append({ type: 'start', runs: await Promise.all(settings.tasks.map(drawRun)) });
+  return session.id;
+}
+
+/** Opens a stored session, paused where its log leaves it. */
+export async function openSession(sessionId: string, services: SessionServices): Promise<SessionRunner> {
+  const { sessions } = services.storage;
+  const [session, log] = await Promise.all([sessions.get(sessionId), sessions.log(sessionId)]);
+  return new SessionRunner(session.settings, log, {
+    ...services,
+    ...(await materialFor(session, services)),
+    store: (change) => sessions.append(sessionId, change),
+  });
+}

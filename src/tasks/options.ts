@@ -1,0 +1,38 @@
+import { pick } from 'es-toolkit';
+
+import { BOARD_COUNT, ITEM_COUNT, MIN_RECORDS, type Range } from '../constants/limits';
+import type { MaterialSource } from '../types/material';
+import type { TaskOptions, TaskType } from '../types/session';
+import { TASKS } from '.';
+
+export const countRange = (taskType: TaskType): Range =>
+  TASKS[taskType].unit === 'board' ? BOARD_COUNT : ITEM_COUNT;
+
+export const defaultOptions = (taskType: TaskType): TaskOptions => ({
+  taskType,
+  level: 1,
+  itemCount: TASKS[taskType].unit === 'board' ? 1 : 10,
+  modality: TASKS[taskType].modes[0],
+  answerFormat: 'choices',
+  order: 'any',
+  delayedRecall: false,
+  strategy: 'none',
+  startItem: 1,
+  includeOlder: false,
+  spacedFactId: null,
+});
+
+/** Resets whatever was chosen and then stopped applying, such as delayed recall before moving to level 5. */
+export const applicableOptions = (options: TaskOptions): TaskOptions => ({
+  ...defaultOptions(options.taskType),
+  ...pick(options, ['itemCount', 'modality', ...TASKS[options.taskType].offers(options)]),
+});
+
+export const hasLevels = (options: TaskOptions): boolean =>
+  TASKS[options.taskType].offers(options).includes('level');
+
+export const hasEnoughMaterial = (
+  { taskType, includeOlder }: Pick<TaskOptions, 'taskType' | 'includeOlder'>,
+  source: MaterialSource,
+): boolean =>
+  TASKS[taskType].pool({ ...defaultOptions(taskType), includeOlder }, source).length >= MIN_RECORDS;
