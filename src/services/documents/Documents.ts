@@ -9,6 +9,7 @@ export interface Documents {
   print(doc: ReportDocument): Promise<void>;
   /** Resolves once the sheet is open, since it may never say that it has closed. */
   share(doc: ReportDocument): Promise<void>;
+  /** A picker that is left open for long counts as cancelled. */
   saveToFile(doc: ReportDocument): Promise<'saved' | 'cancelled'>;
   /** The PDF, ready for a mail. */
   attachment(doc: ReportDocument): Promise<{ fileName: string; base64: string }>;
