@@ -2,8 +2,8 @@ import type { Move } from '../types/log';
 import type { Item, MaterialSource, Run, Step } from '../types/material';
 import type { Modality, TaskOptions } from '../types/session';
 
-export type ExtraOption =
-  'answerFormat' | 'order' | 'delayedRecall' | 'strategy' | 'startItem' | 'includeOlder' | 'spacedFactId';
+/** The options that only some tasks have. */
+export type TaskOption = Exclude<keyof TaskOptions, 'taskType' | 'itemCount' | 'modality'>;
 
 /** All that the app knows of a task. Setup, the runner and the report name none. */
 export interface TaskModule {
@@ -13,7 +13,7 @@ export interface TaskModule {
   /** Whether items come with the app, or from the client's records, which can be few and can change. */
   source: 'bundled' | 'facts' | 'events';
   /** Which options apply, given the others. */
-  offers: (options: TaskOptions) => ('level' | ExtraOption)[];
+  offers: (options: Pick<TaskOptions, 'level' | 'spacedFactId'>) => TaskOption[];
   /** Every item that the task could use, in bundled order. */
   pool: (options: TaskOptions, source: MaterialSource) => Item[];
   /** What follows the run's moves so far, or null when it is done. `delayMs` is the session's. */

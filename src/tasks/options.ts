@@ -2,7 +2,8 @@ import { pick } from 'es-toolkit';
 
 import { BOARD_COUNT, ITEM_COUNT, MIN_RECORDS, type Range } from '../constants/limits';
 import type { MaterialSource } from '../types/material';
-import type { TaskOptions, TaskType } from '../types/session';
+import type { SessionSettings, TaskOptions, TaskType } from '../types/session';
+import type { AppSettings } from '../types/settings';
 import { TASKS } from '.';
 
 export const countRange = (taskType: TaskType): Range =>
@@ -36,3 +37,14 @@ export const hasEnoughMaterial = (
   source: MaterialSource,
 ): boolean =>
   TASKS[taskType].pool({ ...defaultOptions(taskType), includeOlder }, source).length >= MIN_RECORDS;
+
+/** What setup opens on: the defaults from Settings, and no task. */
+export const defaultSession = (settings: AppSettings): SessionSettings => ({
+  ...pick(settings, ['noiseVolume', 'randomize', 'speechRate']),
+  presentationMs: settings.defaultPresentationMs,
+  delayMs: settings.defaultDelayMs,
+  delayStyle: 'blank',
+  responseLimitMs: null,
+  noiseType: settings.defaultNoise,
+  tasks: [],
+});

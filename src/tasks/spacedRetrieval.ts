@@ -3,6 +3,7 @@ import { sum } from 'es-toolkit';
 import { isUnaided } from '../reports/accuracy';
 import type { Move } from '../types/log';
 import type { QuestionStep, Run } from '../types/material';
+import { nextQuestion } from './questions';
 
 const INTERVALS_MS = [0, 15, 30, 60, 120, 240].map((seconds) => seconds * 1000);
 const MISSES_TO_STOP = 3;

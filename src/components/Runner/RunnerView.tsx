@@ -1,0 +1,93 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRunner } from '../../contexts/services';
+import { useExit } from '../../hooks/useExit';
+import { useRunnerState } from '../../hooks/useRunnerState';
+import { t } from '../../locales';
+import { Dialog } from '../UI/Dialog';
+import { Instructions } from './Instructions';
+import { Interlude } from './Interlude';
+import { Notices } from './Notices';
+import { PauseView } from './PauseView';
+import { PhaseAnnouncer } from './PhaseAnnouncer';
+import { Stage } from './Stage';
+import { TopBar } from './TopBar';
+
+export type Exit = 'report' | 'clients';
+
+function CurrentStep({ onLeave }: { onLeave: () => void }): ReactNode {
+  const position = useRunnerState((state) => state.position);
+  const isUnderWay = useRunnerState(({ stage }) => stage === 'item');
+  const paused = useRunnerState((state) => state.paused);
+  if (!position) return null;
+  return (
+    <View style={styles.step}>
+      {isUnderWay && <Stage step={position.step} />}
+      {!isUnderWay && !paused && <Instructions position={position} />}
+      {paused && (
+        <View style={StyleSheet.absoluteFill}>
+          <PauseView options={position.run.options} onLeave={onLeave} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function RunnerView({ onExit }: { onExit: (exit: Exit) => void }): ReactNode {
+  const runner = useRunner();
+  const stage = useRunnerState((state) => state.stage);
+  const [ending, setEnding] = useState<{ wasPaused: boolean } | null>(null);
+  const [exit, exitTo] = useExit(onExit);
+
+  function askToEnd(): void {
+    setEnding({ wasPaused: runner.getState().paused });
+    void runner.pause();
+  }
+
+  function carryOn(): void {
+    setEnding(null);
+    if (!ending?.wasPaused) void runner.resume();
+  }
+
+  async function end(): Promise<void> {
+    setEnding(null);
+    await runner.end();
+    if (runner.getState().stage === 'ended') exitTo('report');
+  }
+
+  // Android's back button comes here.
+  usePreventRemove(exit === null, () => (stage === 'finished' ? exitTo('report') : askToEnd()));
+
+  return (
+    <>
+      {stage !== 'finished' && <TopBar onEnd={askToEnd} />}
+      <Notices />
+      <CurrentStep onLeave={() => exitTo('clients')} />
+      {stage === 'finished' && (
+        <Interlude
+          title={t('runner.thanks')}
+          text={t('runner.thanksText')}
+          buttons={[
+            { icon: 'arrow-undo-outline', label: t('runner.undo'), onPress: () => runner.undo() },
+            { kind: 'primary', label: t('runner.viewReport'), onPress: () => exitTo('report') },
+          ]}
+        />
+      )}
+      <PhaseAnnouncer />
+      {ending && (
+        <Dialog
+          title={t('runner.endTitle')}
+          text={t('runner.endText')}
+          onClose={carryOn}
+          buttons={[{ kind: 'primary', label: t('runner.endSession'), onPress: end }]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import dayjs, { extend } from 'dayjs';
+import customParseFormat from 'dayjs/plugin/customParseFormat';
+import { capitalize, uniq } from 'es-toolkit';
+
+import { tidy } from './text';
+
+extend(customParseFormat);
+
+/** A moment in milliseconds, a Date, or a local YYYY-MM-DD. */
+type When = number | string | Date;
+
+export const isoDay = (when: When): string => dayjs(when).format('YYYY-MM-DD');
+export const formatDay = (when: When): string => dayjs(when).format('MMM D, YYYY');
+export const formatShortDay = (when: When): string => dayjs(when).format('MMM D');
+export const formatMoment = (when: When): string => dayjs(when).format('MMM D, YYYY, h:mm A');
+export const daysBefore = (when: When, days: number): string =>
+  isoDay(dayjs(when).subtract(days, 'day').toDate());
+export const yearOf = (when: When): number => dayjs(when).year();
+
+const DAY_AND_MONTH = ['M D', 'D M', 'MMM D', 'D MMM', 'MMMM D', 'D MMMM'];
+const FORMATS = ['YYYY M D', ...DAY_AND_MONTH.flatMap((format) => [`${format} YYYY`, `${format} YY`])];
+
+/** Every day that typed text could mean: none, one, or two for the likes of 1/2/2027. */
+export function readDays(text: string, now: number): string[] {
+  const spaced = tidy(
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[,./-]|\bof\b/g, ' '),
+  );
+  const daysAgo = ['today', 'yesterday'].indexOf(spaced);
+  if (daysAgo >= 0) return [daysBefore(now, daysAgo)];
+
+  const plain = spaced
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(/\bsept\b/, 'sep')
+    .replace(/\b0(\d)\b/g, '$1')
+    .replace(/[a-z]+/g, capitalize);
+  const read = (typed: string): string[] =>
+    uniq(
+      FORMATS.map((format) => dayjs(typed, format, true))
+        .filter((day) => day.isValid())
+        .map((day) => isoDay(day.toDate())),
+    );
+  if (plain.split(' ').length > 2) return read(plain);
+  // Without a year it is the latest such day.
+  return read(`${plain} ${yearOf(now)}`).map((day) =>
+    day > isoDay(now) ? isoDay(dayjs(day).subtract(1, 'year').toDate()) : day,
+  );
+}
