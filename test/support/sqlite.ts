@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import initSqlJs from 'sql.js/dist/sql-wasm.js';
+
+import type { SqlConnection } from '../../src/services/storage/Database';
+
+export interface MemoryDatabase extends SqlConnection {
+  /** The database's file as it stands. */
+  bytes(): Uint8Array;
+  close(): void;
+}
+
+let engine;
+
+/** Real SQLite in memory: empty, or a copy of the file in `bytes`. */
+export async function openMemoryDatabase(bytes?: Uint8Array): Promise<MemoryDatabase> {
+  engine ??= initSqlJs({ wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')) });
+  const database = new (await engine).Database(bytes && Uint8Array.from(bytes));
+
+  function rows(sql, parameters = []) {
+    const statement = database.prepare(sql, parameters);
+    try {
+      const found = [];
+      while (statement.step()) found.push(statement.getAsObject());
+      return found;
+    } finally {
+      statement.free();
+    }
+  }
+
+  return {
+    execAsync: async (sql) => void database.exec(sql),
+    runAsync: async (sql, parameters) => rows(sql, parameters),
+    getAllAsync: async (sql, parameters) => rows(sql, parameters),
+    async withTransactionAsync(work) {
+      try {
+        database.exec('BEGIN');
+        await work();
+        database.exec('COMMIT');
+      } catch (error) {
+        database.exec('ROLLBACK');
+        throw error;
+      }
+    },
+    bytes() {
+      // Exporting reopens the connection, which forgets its pragmas.
+      const pragmas = ['foreign_keys', 'secure_delete'].map(
+        (name) => `PRAGMA ${name} = ${rows(`PRAGMA ${name}`)[0][name]};`,
+      );
+      const file = database.export();
+      database.exec(pragmas.join(''));
+      return file;
+    },
+    close: () => database.close(),
+  };
+}
