@@ -36,7 +36,7 @@ export function TaskPicker({
         const isSelected = isAvailable && index >= 0;
         const records = TASKS[taskType].source;
         return (
-          <Card key={taskType} selected={isSelected}>
+          <Card key={taskType} selected={isSelected} testID={`setup-${taskType}`}>
             <Touchable
               role="checkbox"
               aria-checked={isSelected}
