@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
 import { useLastSession } from '../../hooks/queries';
+import { useRoom } from '../../hooks/useLayout';
 import { t } from '../../locales';
 import { formatAccuracy, poolCounts } from '../../reports/accuracy';
 import type { ClientListing } from '../../types/client';
@@ -22,19 +23,20 @@ export const ClientCard = memo(function ClientCard({ client, onOpen }: Props): R
   const { clock } = useServices();
   // Each card reads its own last session, so a long list costs only the cards that are drawn.
   const last = useLastSession(client.id);
+  const isNarrow = useRoom() === 'narrow';
   const name = fullName(client);
   const initials = [client.firstName, client.lastName].map(([letter = '']) => letter.toUpperCase()).join('');
   const details = compact([
     client.birthYear && t('client.age', { age: yearOf(clock.date()) - client.birthYear }),
     last === null && t('clients.noSessions'),
     last && t('clients.lastSession', { day: formatDay(last.startedAt) }),
-  ]).join(' · ');
+  ]);
   const accuracy = last && formatAccuracy(poolCounts(last.runs));
 
   return (
     <TouchableCard
       testID="client-card"
-      label={compact([name, details, accuracy]).join(', ')}
+      label={compact([name, ...details, accuracy]).join(', ')}
       onPress={() => onOpen(client.id)}
     >
       <Row>
@@ -47,7 +49,7 @@ export const ClientCard = memo(function ClientCard({ client, onOpen }: Props): R
           <Stack gap="hair" fillsFrom={140}>
             <Text variant="strong">{name}</Text>
             <Text variant="caption" tone="secondary">
-              {details || ' '}
+              {details.join(isNarrow ? '\n' : ' · ')}
             </Text>
           </Stack>
           {accuracy ? <Text variant="figure">{accuracy}</Text> : null}

@@ -83,7 +83,9 @@ export function ProgressChart({ taskType, points }: ProgressSeries): ReactNode {
             showHorizontalGridLines
             labelStrategy="skip"
             formatXLabel={(place) => data[Number(place)]?.day ?? ''}
-            formatYLabel={(percent) => `${percent}%`}
+            // The wide space keeps the labels clear of the first point.
+            formatYLabel={(percent) => `${percent}%\u2003`}
+            yAxisLabelWidth={48}
             renderDot={({ x, y, color: fill, dataIndex }) => (
               <LevelDot key={dataIndex} x={x} y={y} fill={fill} mark={data[dataIndex]?.level ?? ''} />
             )}

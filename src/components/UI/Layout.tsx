@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -16,11 +17,7 @@ export function Stack({ gap = 'medium', fillsFrom, style, ...props }: StackProps
   const scale = useTextScale();
   return (
     <View
-      style={[
-        { gap: space[gap] },
-        fillsFrom !== undefined && [styles.fills, { flexBasis: fillsFrom * scale }],
-        style,
-      ]}
+      style={[gaps[gap], fillsFrom !== undefined && [styles.fills, { flexBasis: fillsFrom * scale }], style]}
       {...props}
     />
   );
@@ -75,6 +72,8 @@ export function Section({
     </Stack>
   );
 }
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   fills: { flexGrow: 1, flexShrink: 1 },
