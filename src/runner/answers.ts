@@ -6,8 +6,11 @@ import type { CueKind, Result } from '../types/session';
 
 export const EMPTY_DRAFT: Draft = { selection: [], ticks: [], tapMs: null };
 
+const RUNG: Record<CueKind, number> = { hint: 1, letter: 2, choices: 3, answer: 4 };
+
+/** The highest rung may itself be gone, where its fact was edited during a pause. */
 export const cuesGiven = ({ cues }: QuestionStep, highest: CueKind | null): Cue[] =>
-  cues.slice(0, cues.findIndex(({ kind }) => kind === highest) + 1);
+  cues.filter(({ kind }) => highest !== null && RUNG[kind] <= RUNG[highest]);
 
 export const nextCue = (step: QuestionStep, highest: CueKind | null): Cue | undefined =>
   step.cues[cuesGiven(step, highest).length];

@@ -16,6 +16,8 @@ export interface History {
   /** By question key. Undo leaves it alone: help once given stays given. */
   help: Record<string, Help>;
   interruptedItems: string[];
+  /** Items that the client had met when a change of level took them away. */
+  setAsideRefs: string[];
   paused: boolean;
   ended: boolean;
 }
@@ -35,11 +37,14 @@ export const EMPTY_HISTORY: History = {
   moves: [],
   help: {},
   interruptedItems: [],
+  setAsideRefs: [],
   paused: false,
   ended: false,
 };
 
-export const itemKey = ({ run, step }: Position): string => `${run.id}/${step.item}/${step.itemRef}`;
+const keyOf = (run: Run, item: number, ref: string): string => `${run.id}/${item}/${ref}`;
+
+export const itemKey = ({ run, step }: Position): string => keyOf(run, step.item, step.itemRef);
 
 export const questionKey = (position: Position): string =>
   `${itemKey(position)}/${position.step.kind === 'question' ? position.step.questionIndex : 0}`;
@@ -70,8 +75,12 @@ function effectOf(history: History, entry: LogEntry): Partial<History> {
         moves: moves.slice(0, -1),
         interruptedItems: interruptedItems.concat(entry.interruptedItem ?? []),
       };
-    case 'level':
+    case 'level': {
+      const setAsideRefs = history.setAsideRefs.concat(entry.seenRef ?? []);
+      const seenAgain = setAsideRefs.find((ref) => ref === entry.run.items[0]?.ref);
       return {
+        setAsideRefs,
+        interruptedItems: interruptedItems.concat(seenAgain ? keyOf(entry.run, 0, seenAgain) : []),
         runs: runs.flatMap((run) =>
           run.id === entry.replaces
             ? [{ ...run, items: run.items.slice(0, itemsAsked(history, run)) }, entry.run]
@@ -80,6 +89,7 @@ function effectOf(history: History, entry: LogEntry): Partial<History> {
         closedRuns: [...closedRuns, entry.replaces],
         begunRuns: begunRuns.includes(entry.replaces) ? [...begunRuns, entry.run.id] : begunRuns,
       };
+    }
     case 'pause':
       return { paused: true };
     case 'resume':

@@ -2,7 +2,8 @@ import type { Storage } from '../services/storage/Storage';
 import { TASKS } from '../tasks';
 import { drawMaterial, reviseMaterial } from '../tasks/material';
 import { applicableOptions } from '../tasks/options';
-import type { Session, SessionSettings } from '../types/session';
+import type { Run } from '../types/material';
+import type { Session, SessionSettings, TaskOptions } from '../types/session';
 import { seededRandom } from '../utils/random';
 import { itemsAsked } from './history';
 import { Journal } from './Journal';
@@ -15,17 +16,36 @@ export interface SessionServices extends PlaybackServices {
   newSeed: () => number;
 }
 
+interface Material extends Pick<RunnerServices, 'redraw' | 'revise'> {
+  drawRun: (options: TaskOptions) => Promise<Run>;
+}
+
 async function materialFor(
   { clientId, settings, seed }: Session,
   { storage, clock, newId }: SessionServices,
-): Promise<Pick<RunnerServices, 'drawRun' | 'revise'>> {
+): Promise<Material> {
   const source = { records: await storage.clients.records(clientId), now: clock.date() };
   const random = settings.randomize ? seededRandom(seed) : null;
+
+  async function drawRun(chosen: TaskOptions): Promise<Run> {
+    const options = applicableOptions(chosen);
+    const exposure = await storage.results.exposure(clientId, options.taskType);
+    return { id: newId(), options, ...drawMaterial(options, source, exposure, random) };
+  }
+
   return {
-    async drawRun(chosen) {
-      const options = applicableOptions(chosen);
-      const exposure = await storage.results.exposure(clientId, options.taskType);
-      return { id: newId(), options, ...drawMaterial(options, source, exposure, random) };
+    drawRun,
+    async redraw({ run, step }, level) {
+      const options = applicableOptions({
+        ...run.options,
+        level,
+        itemCount: run.items.length - step.item,
+        startItem: run.options.startItem + step.item,
+      });
+      if (TASKS[options.taskType].source === 'bundled') return drawRun(options);
+      // The client's own records are the same at every level, so they keep their turn.
+      const items = reviseMaterial({ ...run, options }, step.item, source, random).slice(step.item);
+      return { ...run, id: newId(), options, items };
     },
     revise: (history) =>
       Object.fromEntries(

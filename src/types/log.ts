@@ -31,7 +31,7 @@ export type LogEntry =
   | { type: 'repeat'; questionKey: string }
   | { type: 'move'; move: Move }
   | { type: 'undo'; interruptedItem: string | null }
-  | { type: 'level'; replaces: string; run: Run }
+  | { type: 'level'; replaces: string; run: Run; seenRef: string | null }
   | { type: 'pause' }
   | { type: 'resume'; interruptedItem: string | null; revised: Record<string, Item[]> }
   | { type: 'end' };
