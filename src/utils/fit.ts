@@ -1,15 +1,10 @@
-import { maxBy, range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { LINE_HEIGHT } from '../constants/theme';
 
 export interface Size {
   width: number;
   height: number;
-}
-
-/** A cell's size, and how many stand in a row. */
-export interface Grid extends Size {
-  columns: number;
 }
 
 /** Text shrinks this far only when a client's own 200-character answers meet a phone. */
@@ -55,34 +50,3 @@ export function fitFont(paragraphs: string[], { width, height }: Size, preferred
     size -= 1;
   return Math.max(size, SMALLEST_FONT);
 }
-
-export const gridOf = (count: number, columns: number, box: Size, gap: number): Grid => ({
-  columns,
-  width: Math.floor((box.width + gap) / columns - gap),
-  height: Math.floor((box.height + gap) / Math.ceil(count / columns) - gap),
-});
-
-/** Of the grids whose last row is not mostly empty, the one that scores highest; on a tie, the narrowest. */
-export function bestGrid(count: number, box: Size, gap: number, score: (grid: Grid) => number): Grid {
-  const grids = range(1, count + 1)
-    .filter((columns) => count % columns === 0 || count % columns >= columns / 2)
-    .map((columns) => gridOf(count, columns, box, gap));
-  return maxBy(grids, score) ?? gridOf(1, 1, box, gap);
-}
-
-export function squared({ columns, width, height }: Grid, largest: number): Grid {
-  const side = Math.min(width, height, largest);
-  return { columns, width: side, height: side };
-}
-
-/** The grid with the largest square cells, leaning toward full rows. */
-export const squareGrid = (count: number, box: Size, gap: number, largest: number): Grid =>
-  squared(
-    bestGrid(
-      count,
-      box,
-      gap,
-      ({ columns, width, height }) => Math.min(width, height) * (count % columns === 0 ? 1.2 : 1),
-    ),
-    largest,
-  );

@@ -5,8 +5,7 @@ import { useClientSizes } from '../../hooks/useLayout';
 import { useRunnerState } from '../../hooks/useRunnerState';
 import { t } from '../../locales';
 import type { BoardStep } from '../../types/material';
-import { gridOf, squared } from '../../utils/fit';
-import { LARGEST_PICTURE } from '../Stimulus/Picture';
+import { gridOf, squared } from '../../utils/grids';
 import { TileGrid } from '../Stimulus/TileGrid';
 import { Button } from '../UI/Button';
 import { Bar } from './Bar';
@@ -22,7 +21,7 @@ export function BoardView({ step: { cards, shortSide, matched, open } }: { step:
       <Fitted>
         {(box) => {
           const columns = box.width > box.height ? cards.length / shortSide : shortSide;
-          const grid = squared(gridOf(cards.length, columns, box, gap), LARGEST_PICTURE);
+          const grid = squared(gridOf(cards.length, columns, box, gap));
           return (
             <TileGrid grid={grid}>
               {cards.map((name, index) => (

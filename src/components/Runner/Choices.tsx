@@ -6,10 +6,11 @@ import { useRunner } from '../../contexts/services';
 import { useClientSizes } from '../../hooks/useLayout';
 import { useRunnerState } from '../../hooks/useRunnerState';
 import type { QuestionStep } from '../../types/material';
-import { type Size, squareGrid } from '../../utils/fit';
-import { LARGEST_PICTURE, Picture } from '../Stimulus/Picture';
+import type { Size } from '../../utils/fit';
+import { squareGrid, wordGrid } from '../../utils/grids';
+import { Picture } from '../Stimulus/Picture';
 import { TileGrid } from '../Stimulus/TileGrid';
-import { wordGrid, WordTile } from '../Stimulus/WordTile';
+import { WordTile } from '../Stimulus/WordTile';
 import { Icon } from '../UI/Icon';
 import { Text } from '../UI/Text';
 import { Touchable } from '../UI/Touchable';
@@ -63,7 +64,7 @@ export function Choices({
 }): ReactNode {
   const sizes = useClientSizes();
   const words = step.question.pictured ? null : wordGrid(choices, box, sizes);
-  const grid = words ?? squareGrid(choices.length, box, sizes.gap, LARGEST_PICTURE);
+  const grid = words ?? squareGrid(choices.length, box, sizes.gap);
   return (
     <TileGrid grid={grid}>
       {choices.map((choice) => (

@@ -14,7 +14,9 @@ export function Fitted({ children }: { children: (box: Size) => ReactNode }): Re
       onLayout={onLayout}
       style={[styles.room, { marginHorizontal: gap + space.small, marginBottom: gap }]}
     >
-      <View style={styles.content}>{box && children(box)}</View>
+      <View testID="stage-box" style={styles.content}>
+        {box && children(box)}
+      </View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '../UI/Card';
 import { Notice } from '../UI/Notice';
 import { SoundButton } from '../UI/SoundButton';
 import { Text } from '../UI/Text';
+import { BarScale } from './Bar';
 import { ClientLine, Interlude } from './Interlude';
 
 function instruction({ run: { options }, step }: Position): string {
@@ -43,14 +44,16 @@ export function Instructions({ position }: { position: Position }): ReactNode {
         </Card>
       )}
       {firstWithSound?.taskType === taskType && (
-        <Notice icon="notifications-outline" text={t('sound.warning')}>
-          <SoundButton
-            label={t('sound.test')}
-            speechRate={firstSpoken && speechRate}
-            noiseType={noiseType}
-            noiseVolume={noiseVolume}
-          />
-        </Notice>
+        <BarScale>
+          <Notice icon="notifications-outline" text={t('sound.warning')}>
+            <SoundButton
+              label={t('sound.test')}
+              speechRate={firstSpoken && speechRate}
+              noiseType={noiseType}
+              noiseVolume={noiseVolume}
+            />
+          </Notice>
+        </BarScale>
       )}
     </Interlude>
   );

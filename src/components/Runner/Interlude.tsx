@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { clientSizes, space } from '../../constants/theme';
-import { useTextScale } from '../../contexts/textScale';
-import { useIsPhone } from '../../hooks/useLayout';
+import { pageWidth, space } from '../../constants/theme';
+import { useClientSizes } from '../../hooks/useLayout';
+import { fitFont } from '../../utils/fit';
 import { Button, type ButtonProps } from '../UI/Button';
 import { Row, Stack } from '../UI/Layout';
 import { ScrollingColumn } from '../UI/Page';
@@ -12,8 +12,9 @@ import { BarScale } from './Bar';
 
 /** A line that the client reads outside an item, where the screen may scroll. */
 export function ClientLine({ children, isHeading }: { children: string; isHeading?: boolean }): ReactNode {
-  const size =
-    clientSizes[useIsPhone() ? 'phone' : 'tablet'].text * useTextScale() * (isHeading ? 1.25 : 0.85);
+  const { width, height } = useWindowDimensions();
+  const box = { width: Math.min(width, pageWidth.column) - 2 * space.large, height: height / 3 };
+  const size = fitFont([children], box, useClientSizes().text * (isHeading ? 1.25 : 0.85));
   return (
     <Text
       centered
@@ -37,22 +38,22 @@ interface Props {
 /** A calm screen between items. Its buttons stand mid-screen, out of reach of a double tap on a bar. */
 export function Interlude({ title, text, buttons, children }: Props): ReactNode {
   return (
-    <BarScale>
-      <ScrollingColumn>
-        <Stack gap="gutter" style={styles.content}>
-          <Stack gap="small">
-            <ClientLine isHeading>{title}</ClientLine>
-            <ClientLine>{text}</ClientLine>
-          </Stack>
-          {children}
+    <ScrollingColumn>
+      <Stack gap="gutter" style={styles.content}>
+        <Stack gap="small">
+          <ClientLine isHeading>{title}</ClientLine>
+          <ClientLine>{text}</ClientLine>
+        </Stack>
+        {children}
+        <BarScale>
           <Row wraps style={styles.buttons}>
             {buttons.map(
               (button) => button && <Button key={button.label} style={styles.button} {...button} />,
             )}
           </Row>
-        </Stack>
-      </ScrollingColumn>
-    </BarScale>
+        </BarScale>
+      </Stack>
+    </ScrollingColumn>
   );
 }
 

@@ -8,6 +8,7 @@ import type { TaskOptions } from '../../types/session';
 import { LEVELS } from '../../types/stimulus';
 import { Card } from '../UI/Card';
 import { ChipGroup } from '../UI/Chips';
+import { BarScale } from './Bar';
 import { Interlude } from './Interlude';
 
 export function PauseView({ options, onLeave }: { options: TaskOptions; onLeave: () => void }): ReactNode {
@@ -23,15 +24,17 @@ export function PauseView({ options, onLeave }: { options: TaskOptions; onLeave:
     >
       {hasLevels(options) && (
         <Card style={styles.level}>
-          <ChipGroup
-            label={t('runner.levelLeft')}
-            hint={t(`tasks.${options.taskType}.levels.${options.level}`)}
-            testID={`level-${options.taskType}`}
-            options={LEVELS}
-            describe={String}
-            value={options.level}
-            onChange={(level) => runner.changeLevel(level)}
-          />
+          <BarScale>
+            <ChipGroup
+              label={t('runner.levelLeft')}
+              hint={t(`tasks.${options.taskType}.levels.${options.level}`)}
+              testID={`level-${options.taskType}`}
+              options={LEVELS}
+              describe={String}
+              value={options.level}
+              onChange={(level) => runner.changeLevel(level)}
+            />
+          </BarScale>
         </Card>
       )}
     </Interlude>

@@ -5,9 +5,6 @@ import { useClientSizes } from '../../hooks/useLayout';
 import { fitFont, type Size } from '../../utils/fit';
 import { Text } from '../UI/Text';
 
-/** Longer lines are hard to follow back to their start. */
-const LONGEST_LINE = 1040;
-
 export interface Line {
   text: string;
   isQuiet?: boolean;
@@ -24,15 +21,13 @@ export function FittedLines({
   emphasis?: number;
 }): ReactNode {
   const sizes = useClientSizes();
-  const gap = sizes.gap / 2;
-  const width = Math.min(box.width, LONGEST_LINE);
   const size = fitFont(
     lines.map(({ text }) => text),
-    { width, height: box.height - gap * (lines.length - 1) },
+    box,
     sizes.text * emphasis,
   );
   return (
-    <View style={[styles.lines, { width, height: box.height, gap }]}>
+    <View style={[styles.lines, box]}>
       {lines.map(({ text, isQuiet }, index) => (
         <Text key={index} centered size={size} tone={isQuiet ? 'secondary' : 'text'}>
           {text}

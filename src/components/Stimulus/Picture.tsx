@@ -6,7 +6,6 @@ import { parse, SvgAst } from 'react-native-svg';
 import { color, radius } from '../../constants/theme';
 import { pictureSvg } from '../../utils/pictureArt';
 
-export const LARGEST_PICTURE = 320;
 const ART_SHARE = 0.76;
 
 const artOf = memoize((name: string) => parse(pictureSvg(name)));

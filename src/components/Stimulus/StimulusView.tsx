@@ -3,12 +3,13 @@ import { memo, type ReactNode } from 'react';
 
 import { useClientSizes } from '../../hooks/useLayout';
 import type { Display } from '../../types/material';
-import { type Size, squareGrid } from '../../utils/fit';
+import type { Size } from '../../utils/fit';
+import { squareGrid, wordGrid } from '../../utils/grids';
 import { FittedLines } from './FittedLines';
-import { LARGEST_PICTURE, Picture } from './Picture';
+import { Picture } from './Picture';
 import { ScenePicture } from './ScenePicture';
 import { TileGrid } from './TileGrid';
-import { wordGrid, WordTile } from './WordTile';
+import { WordTile } from './WordTile';
 
 /** What is to be remembered stands larger than what is said about it. */
 const EMPHASIS = 1.3;
@@ -26,7 +27,7 @@ function Body({ display, box }: { display: Exclude<Display, { kind: 'text' }>; b
       </TileGrid>
     );
   }
-  const grid = squareGrid(display.items.length, box, gap, LARGEST_PICTURE);
+  const grid = squareGrid(display.items.length, box, gap);
   return (
     <TileGrid grid={grid}>
       {display.items.map((name) => (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useClientSizes } from '../../hooks/useLayout';
-import type { Grid } from '../../utils/fit';
+import type { Grid } from '../../utils/grids';
 
 /** Lays out children that have the grid's cell size, centring a short last row. */
 export function TileGrid({ grid, children }: { grid: Grid; children: ReactNode }): ReactNode {
