@@ -1,10 +1,11 @@
+import { memoize } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
 import type { SqlConnection } from '../../src/services/storage/Database';
 
 export interface MemoryDatabase extends SqlConnection {
-  /** The database's file as it stands. */
+  /** The database's file, page for page. It throws for a damaged one. */
   bytes(): Uint8Array;
   close(): void;
 }
@@ -16,14 +17,17 @@ export async function openMemoryDatabase(bytes?: Uint8Array): Promise<MemoryData
   engine ??= initSqlJs({ wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')) });
   const database = new (await engine).Database(bytes && Uint8Array.from(bytes));
 
+  const prepared = memoize((sql) => database.prepare(sql));
+
   function rows(sql, parameters = []) {
-    const statement = database.prepare(sql, parameters);
+    const statement = prepared(sql);
     try {
+      statement.bind(parameters);
       const found = [];
       while (statement.step()) found.push(statement.getAsObject());
       return found;
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 
@@ -41,15 +45,7 @@ export async function openMemoryDatabase(bytes?: Uint8Array): Promise<MemoryData
         throw error;
       }
     },
-    bytes() {
-      // Exporting reopens the connection, which forgets its pragmas.
-      const pragmas = ['foreign_keys', 'secure_delete'].map(
-        (name) => `PRAGMA ${name} = ${rows(`PRAGMA ${name}`)[0][name]};`,
-      );
-      const file = database.export();
-      database.exec(pragmas.join(''));
-      return file;
-    },
+    bytes: () => database.export(),
     close: () => database.close(),
   };
 }
