@@ -6,21 +6,23 @@ import { folded } from '../utils/text';
 
 /** "on the table" is cued as "on the t…", since "o…" would help nobody. */
 const SMALL_WORDS =
-  /^(?:(?:a|an|the|on|in|at|by|to|of|for|under|near|next|beside|behind|his|her|their|my|your)\s+)*/i;
+  /^(?:(?:a|an|the|on|in|at|by|to|of|for|under|near|next|beside|behind|his|her|their|my|your)\s+)*["“‘(]*/i;
+const CLOSING_MARKS = /[\s.,!?"”’)]+$/;
 
 function splitAnswer(answer: string): { opening: string; letters: string[] } {
   const opening = SMALL_WORDS.exec(answer)?.[0] ?? '';
-  return { opening, letters: [...answer.slice(opening.length)] };
+  return { opening, letters: [...answer.slice(opening.length).replace(CLOSING_MARKS, '')] };
 }
 
 /** The start of an answer, never all of it; undefined where the answer is too short to have one. */
 export function firstLetters(answer: string, count: number | 'half'): string | undefined {
   const { opening, letters } = splitAnswer(answer);
-  const shown = Math.min(count === 'half' ? Math.floor(letters.length / 2) : count, letters.length - 1);
+  const shown = Math.min(count === 'half' ? Math.ceil(letters.length / 2) : count, letters.length - 1);
   return shown > 0 ? `${opening}${letters.slice(0, shown).join('').trimEnd()}…` : undefined;
 }
 
-const initial = (answer: string): string => folded(splitAnswer(answer).letters[0] ?? '');
+/** All that the letter cue gives away, which includes the small words before the letter. */
+const initial = (answer: string): string => folded(firstLetters(answer, 1) ?? answer);
 
 /** The rungs that Cue climbs, less those that are empty or would leave one possible choice. */
 export function cueLadder({ answer, choices, hint, lead }: Question, format: AnswerFormat): Cue[] {

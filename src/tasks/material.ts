@@ -1,4 +1,4 @@
-import { isEqual, range, sortBy } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 
 import type { Exposure, Item, MaterialSource, Run } from '../types/material';
 import type { TaskOptions } from '../types/session';
@@ -22,8 +22,10 @@ function freshOrder(
   for (let draw = 0; ; draw++) {
     // Each try reaches one item further, since a single board has only one order.
     const items = cycle(shuffled(leastRecentFirst.slice(0, count + draw), random), 0, count);
-    const refs = items.map(({ ref }) => ref);
-    if (draw === MAX_DRAWS || !lastOrders.some((order) => isEqual(order, refs))) return items;
+    // A longer or shorter run that begins the same way is still the same order.
+    const repeats = (order: string[]): boolean =>
+      items.slice(0, order.length).every(({ ref }, index) => ref === order[index]);
+    if (draw === MAX_DRAWS || !lastOrders.some(repeats)) return items;
   }
 }
 
