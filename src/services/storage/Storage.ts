@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { ClientStore } from './ClientStore';
 import { Database, type SqlConnection } from './Database';
 import { migrate } from './migrations';
@@ -18,7 +20,8 @@ export async function openStorage(connection: SqlConnection): Promise<Storage> {
   await migrate(connection);
   const database = new Database(connection);
   const sessions = new SessionStore(database);
-  await sessions.pauseInterrupted();
+  // A full disk must not lock the clinician out: a force-quit session is offered whatever its status says.
+  if ((await sessions.unfinished()).length > 0) await sessions.pauseInterrupted().catch(noop);
   return {
     clients: new ClientStore(database),
     sessions,
