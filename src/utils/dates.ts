@@ -19,32 +19,28 @@ export const yearOf = (when: When): number => dayjs(when).year();
 
 const DAY_AND_MONTH = ['M D', 'D M', 'MMM D', 'D MMM', 'MMMM D', 'D MMMM'];
 const FORMATS = ['YYYY M D', ...DAY_AND_MONTH.flatMap((format) => [`${format} YYYY`, `${format} YY`])];
+const FILLER = /[,./'’-]|\b(?:of|the|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)\b/g;
 
 /** Every day that typed text could mean: none, one, or two for the likes of 1/2/2027. */
 export function readDays(text: string, now: number): string[] {
-  const spaced = tidy(
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/[,./-]|\bof\b/g, ' '),
-  );
+  const spaced = tidy(text.normalize('NFKC').toLowerCase().replace(FILLER, ' '));
   const daysAgo = ['today', 'yesterday'].indexOf(spaced);
   if (daysAgo >= 0) return [daysBefore(now, daysAgo)];
 
-  const plain = spaced
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+  const plain = tidy(spaced.replace(/(\d)(st|nd|rd|th)\b/, '$1').replace(/[a-z]+/g, ' $& '))
     .replace(/\bsept\b/, 'sep')
     .replace(/\b0(\d)\b/g, '$1')
     .replace(/[a-z]+/g, capitalize);
-  const read = (typed: string): string[] =>
-    uniq(
-      FORMATS.map((format) => dayjs(typed, format, true))
+  const withYear =
+    plain.split(' ').length > 2 ? [plain] : [0, 1].map((yearsAgo) => `${plain} ${yearOf(now) - yearsAgo}`);
+  return uniq(
+    FORMATS.flatMap((format) => {
+      const days = withYear
+        .map((typed) => dayjs(typed, format, true))
         .filter((day) => day.isValid())
-        .map((day) => isoDay(day.toDate())),
-    );
-  if (plain.split(' ').length > 2) return read(plain);
-  // Without a year it is the latest such day.
-  return read(`${plain} ${yearOf(now)}`).map((day) =>
-    day > isoDay(now) ? isoDay(dayjs(day).subtract(1, 'year').toDate()) : day,
+        .map((day) => isoDay(day.toDate()));
+      // Without a year it is the latest such day.
+      return days.find((day) => day <= isoDay(now)) ?? days.slice(0, 1);
+    }),
   );
 }

@@ -11,7 +11,7 @@ type Typed<Value> = z.ZodType<Value, string>;
 /** Reads "2.5", "2,5", "2.5 s" and "30%". Anything else is NaN. */
 export function readNumber(text: string): number {
   const [, digits, unit] =
-    /^(-?\d*[.,]?\d{1,2}|\d+\.\d*) ?(s|secs?|seconds?|%)?$/i.exec(tidy(text.normalize('NFKC'))) ?? [];
+    /^(-?\d*[.,]?\d{1,2}|\d+\.\d*|\d+,) ?(s|secs?|seconds?|%)?$/i.exec(tidy(text.normalize('NFKC'))) ?? [];
   return Number(digits?.replace(',', '.')) / (unit === '%' ? 100 : 1);
 }
 
@@ -60,11 +60,13 @@ export const typedAddress: Typed<string> = z
 export const typedYear = (now: number): Typed<number | null> =>
   z
     .string()
-    .transform((text) => (text.trim() ? readNumber(text) : null))
+    .normalize('NFKC')
+    .trim()
     .refine(
-      (year) => year === null || (Number.isInteger(year) && year >= EARLIEST_YEAR),
+      (text) => text === '' || (/^\d{4}\.?$/.test(text) && Number(text) >= EARLIEST_YEAR),
       t('input.year', { min: EARLIEST_YEAR }),
     )
+    .transform((text) => (text ? Number(text) : null))
     .refine((year) => !year || year <= yearOf(now), t('input.futureYear'));
 
 export const typedPastDay = (now: number): Typed<string> =>
