@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useServices } from '../contexts/services';
 import { t } from '../locales';
 import { MailError, type MailLogin, type MailMessage } from '../services/mail/Mail';
+import { useSingleMutation } from './useSingleMutation';
 
 interface Sending<Input> {
   send: (input: Input) => void;
@@ -16,7 +15,7 @@ export function useSendMail<Input>(
   compose: (input: Input) => Promise<[MailLogin, MailMessage]>,
 ): Sending<Input> {
   const { mail } = useServices();
-  const { mutate, isPending, data, error } = useMutation({
+  const { mutate, isPending, data, error } = useSingleMutation({
     async mutationFn(input: Input) {
       const [login, message] = await compose(input);
       await mail.send(login, message);

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { useServices } from '../../contexts/services';
 import type { SetupData } from '../../hooks/queries';
+import { useSingleMutation } from '../../hooks/useSingleMutation';
 import { t } from '../../locales';
 import { createSession } from '../../runner/sessions';
 import { sessionMinutes } from '../../tasks/estimates';
@@ -24,7 +24,7 @@ interface Props {
 export function StartBar({ form, data: { client, source, latest }, onStarted }: Props): ReactNode {
   const services = useServices();
   const [toConfirm, setToConfirm] = useState<SessionSettings | null>(null);
-  const start = useMutation({
+  const start = useSingleMutation({
     mutationFn: (settings: SessionSettings) => createSession(client.id, settings, services),
     onSuccess: onStarted,
   });
