@@ -1,8 +1,17 @@
+import { range } from 'es-toolkit';
 import Fuse from 'fuse.js';
 import { useMemo } from 'react';
 
 import type { ClientListing } from '../types/client';
 import { folded, fullName } from '../utils/text';
+
+/** Fuse counts swapped letters as two typos, too many for a short name, so they are put right first. */
+function unswapped(word: string, names: string): string {
+  const swaps = range(1, word.length).map(
+    (at) => word.slice(0, at - 1) + word.charAt(at) + word.charAt(at - 1) + word.slice(at + 1),
+  );
+  return names.includes(word) ? word : (swaps.find((swap) => names.includes(` ${swap}`)) ?? word);
+}
 
 /** The clients whose name has every typed word, forgiving case, accents and a typo. Closest first. */
 export function useClientSearch(clients: ClientListing[], query: string): ClientListing[] {
@@ -15,12 +24,15 @@ export function useClientSearch(clients: ClientListing[], query: string): Client
       }),
     [clients],
   );
+  const names = useMemo(() => ` ${folded(clients.map(fullName).join(' '))}`, [clients]);
   const typed = folded(query);
   return useMemo(
     () =>
       typed
-        ? index.search({ $and: typed.split(' ').map((name) => ({ name })) }).map(({ item }) => item)
+        ? index
+            .search({ $and: typed.split(' ').map((word) => ({ name: unswapped(word, names) })) })
+            .map(({ item }) => item)
         : clients,
-    [clients, index, typed],
+    [clients, index, names, typed],
   );
 }
