@@ -1,4 +1,5 @@
 import type { ReportDocument } from '../../src/services/documents/Documents';
+import type { MailMessage } from '../../src/services/mail/Mail';
 
 export const FAULTS = {
   speech: 'Speech fails',
@@ -17,9 +18,11 @@ interface Observed {
   calls: string[];
   /** The report that a stand-in has open in place of the system's sheet. */
   sheet: (ReportDocument & { name: string }) | null;
+  /** The last message that the mail stand-in took. */
+  mail: MailMessage | null;
 }
 
-let observed: Observed = { faults: [], spoken: [], noise: null, calls: [], sheet: null };
+let observed: Observed = { faults: [], spoken: [], noise: null, calls: [], sheet: null, mail: null };
 const listeners = new Set<() => void>();
 
 /** What the preview's services did, and which of them are set to fail. */

@@ -12,11 +12,13 @@ export const TEST_LOGIN = {
 
 /** A browser cannot open a mail server's socket. This takes the test login, refuses others as a server would, and sends nothing. */
 export const previewMail: Mail = {
-  async send({ host, port, username, password }, { to, subject, attachment }) {
+  async send({ host, port, username, password }, message) {
     await delay(300);
     if (host !== TEST_LOGIN.host) throw new MailError('connection');
     if (port !== TEST_LOGIN.port) throw new MailError('starttls');
     if (username !== TEST_LOGIN.username || password !== TEST_LOGIN.password) throw new MailError('login');
+    const { to, subject, attachment } = message;
+    monitor.set({ mail: message });
     monitor.record('calls', `Mail to ${to}: ${subject} (${attachment?.fileName ?? 'no attachment'})`);
   },
 };
