@@ -1,5 +1,7 @@
 import { zipObject } from 'es-toolkit';
+import { useState } from 'react';
 
+import { useServices } from '../contexts/services';
 import { buildReport, type Report } from '../reports/report';
 import type { MailLogin } from '../services/mail/Mail';
 import { adviseLevel, type LevelAdvice } from '../tasks/levelAdvice';
@@ -52,13 +54,15 @@ export interface ClientFile {
 }
 
 /** Without an id, a new client who is not stored yet. */
-export const useClientFile = (clientId: string | undefined): ClientFile | undefined =>
-  useStored(['clientFile', clientId], async ({ storage, newId, clock }) =>
+export function useClientFile(clientId: string | undefined): ClientFile | undefined {
+  // Saving reads this again, and the client must still be the one who was saved.
+  const [newClientId] = useState(useServices().newId);
+  return useStored(['clientFile', clientId], async ({ storage, clock }) =>
     clientId
       ? { client: await storage.clients.get(clientId), records: await storage.clients.records(clientId) }
       : {
           client: {
-            id: newId(),
+            id: newClientId,
             firstName: '',
             lastName: '',
             birthYear: null,
@@ -69,6 +73,7 @@ export const useClientFile = (clientId: string | undefined): ClientFile | undefi
           records: { facts: [], events: [] },
         },
   );
+}
 
 export interface SetupData {
   client: Client;
