@@ -9,8 +9,10 @@ extend(customParseFormat);
 /** A moment in milliseconds, a Date, or a local YYYY-MM-DD. */
 type When = number | string | Date;
 
+const DAY_FORMAT = 'MMM D, YYYY';
+
 export const isoDay = (when: When): string => dayjs(when).format('YYYY-MM-DD');
-export const formatDay = (when: When): string => dayjs(when).format('MMM D, YYYY');
+export const formatDay = (when: When): string => dayjs(when).format(DAY_FORMAT);
 export const formatShortDay = (when: When): string => dayjs(when).format('MMM D');
 export const formatMoment = (when: When): string => dayjs(when).format('MMM D, YYYY, h:mm A');
 export const daysBefore = (when: When, days: number): string =>
@@ -23,6 +25,10 @@ const FILLER = /[,./'’-]|\b(?:of|the|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*)\b/
 
 /** Every day that typed text could mean: none, one, or two for the likes of 1/2/2027. */
 export function readDays(text: string, now: number): string[] {
+  // Saving a form reads every event's date back, and trying each format on thousands of them takes seconds.
+  const asShown = dayjs(text, DAY_FORMAT, true);
+  if (asShown.isValid()) return [isoDay(asShown.toDate())];
+
   const spaced = tidy(text.normalize('NFKC').toLowerCase().replace(FILLER, ' '));
   const daysAgo = ['today', 'yesterday'].indexOf(spaced);
   if (daysAgo >= 0) return [daysBefore(now, daysAgo)];

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 
 import { MAX_EVENTS, MAX_FACTS } from '../../constants/limits';
@@ -18,7 +18,7 @@ const LIMITS = { facts: MAX_FACTS, events: MAX_EVENTS };
 /** Only the latest records are drawn at first, so that the form opens as quickly with thousands. */
 const SHOWN_AT_ONCE = 20;
 
-export function RecordList({
+export const RecordList = memo(function RecordList({
   control,
   list,
 }: {
@@ -76,4 +76,4 @@ export function RecordList({
       )}
     </Section>
   );
-}
+});
