@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -12,18 +12,22 @@ import { StimulusView } from '../Stimulus/StimulusView';
 import { Icon } from '../UI/Icon';
 import { Fitted } from './Fitted';
 
-/** The one transition between items. It is over before Present, and the same after right and wrong. */
-export function ReadyMark(): ReactNode {
-  const isReady = useRunnerState(({ phase }) => phase === 'ready');
-  const transitionDuration = useReducedMotion() || !isReady ? 0 : 200;
+const Dot = memo(function Dot({ isGrown }: { isGrown: boolean }): ReactNode {
+  const transitionDuration = useReducedMotion() || !isGrown ? 0 : 200;
   return (
     <Animated.View
       style={[
         styles.ready,
-        { transform: [{ scale: isReady ? 1 : 0.5 }], transitionProperty: 'transform', transitionDuration },
+        { transform: [{ scale: isGrown ? 1 : 0.5 }], transitionProperty: 'transform', transitionDuration },
       ]}
     />
   );
+});
+
+/** The one transition between items. It is over before Present, and the same after right and wrong. */
+export function ReadyMark(): ReactNode {
+  // Deferred, to keep it out of the frames that answer the tap and reveal the stimulus.
+  return <Dot isGrown={useDeferredValue(useRunnerState(({ phase }) => phase === 'ready'))} />;
 }
 
 export function PresentView({ step: { study, modality } }: { step: QuestionStep }): ReactNode {

@@ -5,15 +5,13 @@ import { useRunner } from '../../contexts/services';
 import { useIsPhone } from '../../hooks/useLayout';
 import { useRunnerState } from '../../hooks/useRunnerState';
 import { t } from '../../locales';
-import type { RunnerState } from '../../runner/RunnerState';
+import type { Position } from '../../runner/history';
 import { Button } from '../UI/Button';
 import { Stack } from '../UI/Layout';
 import { Text } from '../UI/Text';
 import { Bar } from './Bar';
 
-function describePlace({ position, stage, practicing }: RunnerState): string {
-  if (!position || stage !== 'item') return '';
-  const { run, step } = position;
+function describePlace({ run, step }: Position, practicing: boolean): string {
   return practicing
     ? t('runner.practice')
     : t(step.kind === 'board' ? 'runner.board' : 'runner.item', {
@@ -22,9 +20,7 @@ function describePlace({ position, stage, practicing }: RunnerState): string {
       });
 }
 
-function describeTask({ position, stage }: RunnerState): string {
-  if (!position || stage !== 'item') return '';
-  const { run, step } = position;
+function describeTask({ run, step }: Position): string {
   const question =
     step.kind === 'question' &&
     step.questionCount > 1 &&
@@ -33,11 +29,13 @@ function describeTask({ position, stage }: RunnerState): string {
 }
 
 function Place(): ReactNode {
+  const position = useRunnerState((state) => (state.stage === 'item' ? state.position : null));
+  const practicing = useRunnerState((state) => state.practicing);
   return (
     <Stack gap="hair" fillsFrom={0}>
-      <Text variant="strong">{useRunnerState(describePlace)}</Text>
+      <Text variant="strong">{position && describePlace(position, practicing)}</Text>
       <Text variant="caption" tone="secondary">
-        {useRunnerState(describeTask)}
+        {position && describeTask(position)}
       </Text>
     </Stack>
   );

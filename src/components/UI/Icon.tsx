@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { color, CONTROL_SIZE, radius } from '../../constants/theme';
@@ -14,9 +14,9 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({ name, size = 22, tone = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={color[tone]} />;
-}
+});
 
 /** The rounded tile at the left of a list card. */
 export function Tile({ children }: { children: ReactNode }): ReactNode {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { color, LINE_HEIGHT, typeScale } from '../../constants/theme';
@@ -14,7 +14,14 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'text', size, centered, style, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  size,
+  centered,
+  style,
+  ...props
+}: Props): ReactNode {
   const scale = useTextScale();
   const base = typeScale[variant];
   // Headings gain as many points as body text does, not as many percent, so a word still fits a phone.
@@ -33,7 +40,7 @@ export function Text({ variant = 'body', tone = 'text', size, centered, style, .
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
