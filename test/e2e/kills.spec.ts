@@ -17,8 +17,8 @@ const SCORES = [
 const [WRITE_MS, ITEM_MS] = [60, 3000];
 
 const test = base.extend<{ device: Device }>({
-  async device({}, provide, testInfo) {
-    const device = new Device(testInfo.outputPath('profile'));
+  async device({ playwright }, provide, testInfo) {
+    const device = new Device(playwright.chromium, testInfo.outputPath('profile'));
     await provide(device);
     await device.kill();
   },

@@ -210,5 +210,20 @@ export class App {
       return isThere;
     };
     await expect.poll(lookOrStep, { message: selector, intervals: [0], timeout: 45_000 }).toBe(true);
+    await this.layOut();
+  }
+
+  /** A view learns its size from a timer that is set in the next real frame, and a stopped clock holds it back. */
+  async layOut(): Promise<void> {
+    await this.page.evaluate(
+      () =>
+        new Promise<void>((resolve) =>
+          new ResizeObserver((_, observer) => {
+            observer.disconnect();
+            resolve();
+          }).observe(document.body),
+        ),
+    );
+    await this.wait(1);
   }
 }

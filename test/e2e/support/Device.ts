@@ -1,4 +1,4 @@
-import { type BrowserContext, chromium } from '@playwright/test';
+import type { BrowserContext, BrowserType } from '@playwright/test';
 
 import { App } from './App';
 import { launchOptions } from './browser';
@@ -7,10 +7,13 @@ import { launchOptions } from './browser';
 export class Device {
   private running: { context: BrowserContext; processId: number } | null = null;
 
-  constructor(private readonly profile: string) {}
+  constructor(
+    private readonly chromium: BrowserType,
+    private readonly profile: string,
+  ) {}
 
   async launch(): Promise<App> {
-    const context = await chromium.launchPersistentContext(this.profile, launchOptions);
+    const context = await this.chromium.launchPersistentContext(this.profile, launchOptions);
     const devTools = await context.browser()!.newBrowserCDPSession();
     const { processInfo } = await devTools.send('SystemInfo.getProcessInfo');
     this.running = { context, processId: processInfo.find(({ type }) => type === 'browser')!.id };
