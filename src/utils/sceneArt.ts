@@ -19,7 +19,7 @@ function contents({ backdrop, items, places }: Scene): [name: string, place: Pla
 
 function contactShadow({ box: [x, y, width, height], flat }: Placement): string {
   // Something that lies flat touches the surface all over, not only along its lower edge.
-  const [lift, rx, ry] = flat ? [height * 0.25, width * 0.52, height * 0.32] : [4, width * 0.46, 9];
+  const [lift, rx, ry] = flat ? [6, width * 0.54, 11] : [4, width * 0.46, 9];
   return (
     `<ellipse cx="${round(x + width / 2)}" cy="${round(y + height - lift)}" ` +
     `rx="${round(rx)}" ry="${round(ry)}" fill="#2b2118" opacity="0.2"/>`

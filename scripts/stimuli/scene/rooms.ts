@@ -23,17 +23,15 @@ export const ROOMS: Room[] = [
         places: ['stove', 'counter', 'table'],
       },
       {
-        things: ['kettle', 'teapot', 'salt', 'timer', 'mug'],
-        places: ['stove', 'counter', 'table', 'shelf', 'windowsill'],
+        things: ['kettle', 'teapot', 'salt', 'timer', 'mug', 'candle', 'pitcher'],
+        places: ['counter', 'table', 'shelf', 'windowsill'],
       },
       {
-        things: ['radio', 'plant', 'jar', 'honey', 'bowl', 'can', 'candle', 'vase'],
+        things: ['radio', 'plant', 'jar', 'honey', 'bowl', 'can', 'vase'],
         places: ['fridge', 'counter', 'table', 'shelf', 'windowsill'],
       },
-      {
-        things: ['bread', 'blender', 'coffee maker', 'pitcher', 'toaster', 'pineapple', 'cake'],
-        places: ['fridge', 'counter', 'table', 'shelf'],
-      },
+      { things: ['bread', 'pineapple', 'basket'], places: ['fridge', 'counter', 'table', 'shelf'] },
+      { things: ['blender', 'coffee maker', 'toaster', 'cake'], places: ['counter', 'table', 'shelf'] },
       {
         things: ['apple', 'pear', 'lemon', 'tomato', 'onion', 'coffee', 'glasses', 'keys'],
         places: ['counter', 'table', 'shelf', 'windowsill'],
@@ -78,15 +76,16 @@ export const ROOMS: Room[] = [
     name: 'The living room',
     groups: [
       {
-        things: ['lamp', 'candle', 'clock', 'plant', 'radio', 'trophy', 'vase', 'telephone', 'painting'],
+        things: ['lamp', 'clock', 'plant', 'radio', 'trophy', 'vase', 'telephone', 'painting'],
         places: ['mantel', 'windowsill', 'piano', 'shelf'],
       },
+      { things: ['candle'], places: ['mantel', 'piano', 'shelf'] },
       {
         things: ['candle', 'plant', 'radio', 'vase', 'telephone', 'teapot', 'popcorn'],
         places: ['coffee-table'],
       },
       {
-        things: ['coffee', 'mug', 'keys', 'glasses', 'camera'],
+        things: ['mug', 'keys', 'glasses', 'camera'],
         places: ['mantel', 'windowsill', 'piano', 'shelf', 'coffee-table'],
       },
       {
@@ -107,7 +106,7 @@ export const ROOMS: Room[] = [
     groups: [
       {
         things: ['apple', 'pear', 'lemon', 'orange', 'pineapple', 'watermelon', 'grapes', 'strawberry'],
-        places: ['counter', 'scale', 'cart', 'barrel', 'crate', 'basket', 'shelf'],
+        places: ['counter', 'scale', 'cart', 'barrel', 'crate', 'basket', 'shelf', 'stool'],
       },
       {
         things: [
@@ -121,7 +120,7 @@ export const ROOMS: Room[] = [
           'corn',
           'garlic',
         ],
-        places: ['counter', 'scale', 'cart', 'barrel', 'crate', 'basket'],
+        places: ['counter', 'scale', 'cart', 'barrel', 'crate', 'basket', 'stool'],
       },
       {
         things: ['cheese', 'bread', 'honey', 'pie', 'jar'],
@@ -146,7 +145,6 @@ export const ROOMS: Room[] = [
           'fan',
           'iron',
           'plant',
-          'candle',
           'radio',
           'telephone',
           'painting',
@@ -193,10 +191,7 @@ export const ROOMS: Room[] = [
         places: ['counter', 'table', 'stool', 'chair', 'windowsill'],
       },
       { things: ['purse', 'backpack', 'shopping bags'], places: ['stool', 'chair', 'under-table', 'hook'] },
-      {
-        things: ['briefcase', 'gift', 'suitcase', 'basket', 'teddy bear'],
-        places: ['stool', 'chair', 'under-table'],
-      },
+      { things: ['briefcase', 'gift', 'basket', 'teddy bear'], places: ['stool', 'chair', 'under-table'] },
       { things: ['hat', 'cap'], places: ['stool', 'chair', 'table', 'hook', 'windowsill'] },
       { things: ['coat', 'scarf', 'apron'], places: ['hook'] },
     ],
@@ -206,7 +201,7 @@ export const ROOMS: Room[] = [
     name: 'The garage',
     groups: [
       {
-        things: ['hammer', 'saw', 'wrench', 'screwdriver', 'flashlight', 'scissors', 'paintbrush'],
+        things: ['hammer', 'saw', 'wrench', 'screwdriver', 'flashlight', 'scissors'],
         places: ['pegboard', 'workbench', 'shelf', 'stool', 'crate'],
       },
       {
@@ -223,7 +218,7 @@ export const ROOMS: Room[] = [
       },
       {
         things: ['coffee', 'mug', 'cap', 'gloves', 'sunglasses', 'keys', 'newspaper', 'backpack'],
-        places: ['car', 'workbench', 'stool', 'crate', 'cabinet'],
+        places: ['car', 'workbench', 'stool', 'crate', 'shelf'],
       },
     ],
   },
@@ -233,9 +228,10 @@ export const ROOMS: Room[] = [
     groups: [
       { things: ['soap', 'sponge', 'lotion'], places: ['bathtub', 'sink', 'shelf', 'windowsill', 'stool'] },
       {
-        things: ['toothbrush', 'razor', 'lipstick', 'comb', 'hairbrush', 'toothpaste', 'glasses'],
+        things: ['razor', 'lipstick', 'comb', 'hairbrush', 'glasses'],
         places: ['sink', 'shelf', 'windowsill', 'toilet'],
       },
+      { things: ['toothbrush', 'toothpaste'], places: ['sink', 'shelf', 'windowsill'] },
       {
         things: ['toilet paper', 'candle', 'plant', 'tissues', 'lotion'],
         places: ['toilet', 'shelf', 'windowsill', 'sink', 'stool'],
@@ -244,11 +240,11 @@ export const ROOMS: Room[] = [
         things: ['radio', 'book', 'newspaper', 'hair dryer', 'glasses'],
         places: ['hamper', 'stool', 'shelf', 'windowsill'],
       },
-      { things: ['bucket', 'basket'], places: ['bathtub', 'mat', 'stool', 'hamper'] },
-      { things: ['plant'], places: ['bathtub'] },
+      { things: ['bucket', 'basket'], places: ['mat', 'stool', 'hamper'] },
+      { things: ['bucket'], places: ['bathtub'] },
       { things: ['socks', 'cap'], places: ['hamper', 'stool', 'mat'] },
       { things: ['slippers', 'flip-flop', 'sneaker'], places: ['mat'] },
-      { things: ['sweater', 'dress', 'swimsuit', 'blouse', 'cap', 'purse', 'scarf'], places: ['hook'] },
+      { things: ['sweater', 'dress', 'swimsuit', 'blouse', 'cap', 'purse'], places: ['hook'] },
     ],
   },
   {
@@ -259,10 +255,8 @@ export const ROOMS: Room[] = [
         things: ['keys', 'wallet', 'glasses', 'sunglasses', 'cell phone', 'camera', 'flashlight'],
         places: ['shelf', 'table', 'windowsill', 'bench', 'stool'],
       },
-      {
-        things: ['plant', 'lamp', 'telephone', 'clock', 'candle', 'vase'],
-        places: ['shelf', 'table', 'windowsill', 'stool'],
-      },
+      { things: ['lamp', 'clock', 'candle', 'vase'], places: ['shelf', 'table', 'windowsill'] },
+      { things: ['plant', 'telephone'], places: ['shelf', 'table', 'windowsill', 'stool'] },
       {
         things: ['newspaper', 'envelope', 'package', 'gift', 'gloves'],
         places: ['doormat', 'table', 'bench', 'stairs', 'stool'],
@@ -301,7 +295,7 @@ export const ROOMS: Room[] = [
         places: ['desk', 'sofa', 'chair', 'table', 'windowsill'],
       },
       {
-        things: ['purse', 'backpack', 'briefcase', 'shopping bags', 'teddy bear', 'yarn', 'gloves'],
+        things: ['purse', 'backpack', 'briefcase', 'shopping bags', 'teddy bear', 'yarn'],
         places: ['sofa', 'chair', 'table', 'rug'],
       },
     ],
