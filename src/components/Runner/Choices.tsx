@@ -67,8 +67,9 @@ export function Choices({
   const grid = words ?? squareGrid(choices.length, box, sizes.gap);
   return (
     <TileGrid grid={grid}>
-      {choices.map((choice) => (
-        <Choice key={choice} choice={choice} isNumbered={step.order !== 'any'}>
+      {choices.map((choice, index) => (
+        // Keyed by place, so that an item's next question refills the tiles instead of mounting new ones.
+        <Choice key={index} choice={choice} isNumbered={step.order !== 'any'}>
           {words ? <WordTile text={choice} grid={words} /> : <Picture name={choice} side={grid.width} />}
         </Choice>
       ))}
