@@ -56,7 +56,7 @@ export const watchedNoise = (noise: Noise): Noise => ({
 /** A failing write does all its work first, so that it is the rollback that is tried. */
 export const watchedConnection = (connection: SqlConnection): SqlConnection => ({
   execAsync: (sql) => connection.execAsync(sql),
-  runAsync: (sql, parameters) => connection.runAsync(sql, parameters),
+  prepareAsync: (sql) => connection.prepareAsync(sql),
   getAllAsync: (sql, parameters) => connection.getAllAsync(sql, parameters),
   withTransactionAsync: (work) =>
     connection.withTransactionAsync(async () => {

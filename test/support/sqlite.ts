@@ -33,7 +33,10 @@ export async function openMemoryDatabase(bytes?: Uint8Array): Promise<MemoryData
 
   return {
     execAsync: async (sql) => void database.exec(sql),
-    runAsync: async (sql, parameters) => rows(sql, parameters),
+    prepareAsync: async (sql) => ({
+      executeAsync: async (parameters) => rows(sql, parameters),
+      finalizeAsync: async () => void prepared.cache.delete(sql),
+    }),
     getAllAsync: async (sql, parameters) => rows(sql, parameters),
     async withTransactionAsync(work) {
       try {

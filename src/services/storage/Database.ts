@@ -1,11 +1,17 @@
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 type Parameter = string | number | null;
 
+interface SqlStatement {
+  executeAsync(parameters: Parameter[]): Promise<unknown>;
+  finalizeAsync(): Promise<void>;
+}
+
 /** The part of expo-sqlite's connection that the app uses. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, parameters: Parameter[]): Promise<unknown>;
+  prepareAsync(sql: string): Promise<SqlStatement>;
   getAllAsync<Row>(sql: string, parameters: Parameter[]): Promise<Row[]>;
   withTransactionAsync(work: () => Promise<void>): Promise<void>;
 }
@@ -22,6 +28,8 @@ export interface Transaction {
 /** One connection behind one queue, because overlapping transactions on it would mix their writes. */
 export class Database {
   private readonly inTurn = pLimit(1);
+  /** The few statements that write stay prepared, which halves a score's trips to the database's thread. */
+  private readonly prepared = new Map<string, SqlStatement>();
 
   constructor(private readonly connection: SqlConnection) {}
 
@@ -36,7 +44,7 @@ export class Database {
   }
 
   write(work: (transaction: Transaction) => Promise<unknown>): Promise<void> {
-    const run: Transaction['run'] = (sql, ...parameters) => this.connection.runAsync(sql, parameters);
+    const run: Transaction['run'] = (sql, ...parameters) => this.execute(sql, parameters);
     const put: Transaction['put'] = async (table, rows) => {
       if (!rows[0]) return;
       const columns = Object.keys(rows[0]);
@@ -53,5 +61,18 @@ export class Database {
         await work({ run, put });
       }),
     );
+  }
+
+  private async execute(sql: string, parameters: Parameter[]): Promise<void> {
+    const statement = this.prepared.get(sql) ?? (await this.connection.prepareAsync(sql));
+    this.prepared.set(sql, statement);
+    try {
+      await statement.executeAsync(parameters);
+    } catch (error) {
+      // A statement that failed reports its error again when it is reused or finalized.
+      this.prepared.delete(sql);
+      await statement.finalizeAsync().catch(noop);
+      throw error;
+    }
   }
 }

@@ -25,7 +25,7 @@ it.each([
 ])('refuses a file that %s, and never tries to write to it', async (_, damage) => {
   const file = damage((await atQuestion('object')).database.bytes());
   const database = await openMemoryDatabase(file);
-  const sent = ['execAsync', 'runAsync', 'getAllAsync'].map((method) => jest.spyOn(database, method));
+  const sent = ['execAsync', 'prepareAsync', 'getAllAsync'].map((method) => jest.spyOn(database, method));
   await expect(openStorage(database)).rejects.toThrow(/not a database|malformed/);
   const statements = sent.flatMap(({ mock }) => mock.calls.flatMap(([sql]) => sql.match(/\w[^;]*/g)));
   expect(statements.filter((sql) => !LEAVES_THE_FILE_ALONE.test(sql))).toEqual([]);
