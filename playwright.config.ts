@@ -14,7 +14,13 @@ export default defineConfig({
   timeout: 150_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { baseURL, launchOptions, viewport: VIEWPORTS.landscape, actionTimeout: 30_000 },
+  use: {
+    baseURL,
+    launchOptions,
+    viewport: VIEWPORTS.landscape,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
   webServer: {
     command: `npx sirv ${PREVIEW_DIR} --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
     url: baseURL,

@@ -41,6 +41,8 @@ export const opacity = { pressed: 0.6, disabled: 0.35 } as const;
 export const CONTROL_SIZE = 48;
 export const pageWidth = { dialog: 520, column: 760, panes: 1120 } as const;
 
+export type ClientSizes = Record<'target' | 'text' | 'gap', number>;
+
 /** The least that the client taps, and the size that the client's text has at text size 1 where it fits. */
 export const clientSizes = {
   tablet: { target: 104, text: 36, gap: 16 },

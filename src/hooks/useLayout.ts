@@ -1,7 +1,8 @@
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
-import { clientSizes } from '../constants/theme';
+import { type ClientSizes, clientSizes, pageWidth } from '../constants/theme';
 import { useTextScale } from '../contexts/textScale';
 import type { Size } from '../utils/fit';
 
@@ -19,7 +20,12 @@ export function useRoom(): 'narrow' | 'column' | 'panes' {
   return width < TABLET_FROM ? 'narrow' : width < PANES_FROM ? 'column' : 'panes';
 }
 
-export function useClientSizes(): Record<'target' | 'text' | 'gap', number> {
+/** A column widens with the text size, but never past the widest page. */
+export function useColumnWidth(kind: keyof typeof pageWidth): number {
+  return Math.min(useWindowDimensions().width, pageWidth[kind] * useTextScale(), pageWidth.panes);
+}
+
+export function useClientSizes(): ClientSizes {
   const sizes = clientSizes[useIsPhone() ? 'phone' : 'tablet'];
   return { ...sizes, text: sizes.text * useTextScale() };
 }
@@ -28,5 +34,8 @@ export function useClientSizes(): Record<'target' | 'text' | 'gap', number> {
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size | null>(null);
   // A screen under another one is laid out at no size, which is not worth drawing for.
-  return [size, ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)];
+  return [
+    size,
+    ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(pick(layout, ['width', 'height'])),
+  ];
 }

@@ -1,6 +1,6 @@
-import { maxBy, range } from 'es-toolkit';
+import { clamp, maxBy, range } from 'es-toolkit';
 
-import { space } from '../constants/theme';
+import { type ClientSizes, space } from '../constants/theme';
 import { fitFont, type Size } from './fit';
 
 const LARGEST_SQUARE = 320;
@@ -47,11 +47,7 @@ export interface WordGrid extends Grid {
 }
 
 /** The grid in which the texts are largest, among those whose tiles are tall enough to tap. */
-export function wordGrid(
-  texts: string[],
-  box: Size,
-  { gap, target, text }: Record<'gap' | 'target' | 'text', number>,
-): WordGrid {
+export function wordGrid(texts: string[], box: Size, { gap, target, text }: ClientSizes): WordGrid {
   const fitted = ({ columns, ...cell }: Grid): WordGrid => {
     const [width, height] = [Math.min(cell.width, WIDEST_TILE), Math.min(cell.height, TALLEST_TILE)];
     const inner = { width: width - 2 * space.small, height: height - space.small };
@@ -65,4 +61,15 @@ export function wordGrid(
   const score = (grid: Grid): number =>
     fitted(grid).fontSize * (grid.height < target ? 0.1 : texts.length % grid.columns === 0 ? 1.1 : 1);
   return fitted(bestGrid(texts.length, box, gap, score));
+}
+
+/** Shares Recall's room between the question and the choices. Cues play no part, so none moves a choice under a hand. */
+export function splitRecall(
+  { width, height }: Size,
+  count: number,
+  { gap, target }: ClientSizes,
+): Record<'question' | 'choices', Size> {
+  const twoColumnsHeight = width < height ? Math.ceil(count / 2) * (target + gap) : 0;
+  const choicesHeight = clamp(twoColumnsHeight, 0.64 * height, 0.72 * height);
+  return { question: { width, height: height - choicesHeight }, choices: { width, height: choicesHeight } };
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { TASK_LOOKS } from '../../constants/taskLooks';
 import { color, font } from '../../constants/theme';
+import { useTextScale } from '../../contexts/textScale';
 import { useMeasuredSize } from '../../hooks/useLayout';
 import { t } from '../../locales';
 import type { ProgressPoint, ProgressSeries } from '../../reports/progress';
@@ -16,6 +17,8 @@ import { Text } from '../UI/Text';
 
 const HEIGHT = 176;
 const DOT = 20;
+/** Past this the labels would leave a phone no room for the points. */
+const LARGEST_SCALE = 1.5;
 
 const THEME = {
   background: color.page,
@@ -24,7 +27,6 @@ const THEME = {
   axis: color.border,
   text: color.secondary,
   mutedText: color.secondary,
-  typography: { fontFamily: font.regular, axisLabelSize: 13 },
 };
 
 const levelMark = ({ levels }: ProgressPoint): string => levels.join('·') || t('progress.spacedMark');
@@ -52,6 +54,7 @@ function LevelDot({ x, y, fill, mark }: { x: number; y: number; fill: string; ma
 /** One task's accuracy by session. Each task has a chart of its own, so eight of them never tangle. */
 export function ProgressChart({ taskType, points }: ProgressSeries): ReactNode {
   const [size, onLayout] = useMeasuredSize();
+  const scale = Math.min(useTextScale(), LARGEST_SCALE);
   const name = t(`tasks.${taskType}.name`);
   // Sessions are spaced evenly, and named by their place because two can share a day.
   const data = points.map((point, place) => ({
@@ -68,7 +71,7 @@ export function ProgressChart({ taskType, points }: ProgressSeries): ReactNode {
         <Icon name={TASK_LOOKS[taskType].icon} />
         <Text variant="strong">{name}</Text>
       </Row>
-      <View onLayout={onLayout} style={styles.plot}>
+      <View onLayout={onLayout} style={{ height: HEIGHT * scale }}>
         {size && (
           <LineChart
             accessibilityLabel={[name, ...spoken].join('. ')}
@@ -76,16 +79,16 @@ export function ProgressChart({ taskType, points }: ProgressSeries): ReactNode {
             xKey="place"
             series={[{ yKey: 'percent', label: name, color: TASK_LOOKS[taskType].color, strokeWidth: 2 }]}
             width={size.width}
-            height={HEIGHT}
+            height={HEIGHT * scale}
             yDomain={[0, 100]}
-            theme={THEME}
+            theme={{ ...THEME, typography: { fontFamily: font.regular, axisLabelSize: 13 * scale } }}
             legend={false}
             showHorizontalGridLines
             labelStrategy="skip"
             formatXLabel={(place) => data[Number(place)]?.day ?? ''}
             // The wide space keeps the labels clear of the first point.
             formatYLabel={(percent) => `${percent}%\u2003`}
-            yAxisLabelWidth={48}
+            yAxisLabelWidth={48 * scale}
             renderDot={({ x, y, color: fill, dataIndex }) => (
               <LevelDot key={dataIndex} x={x} y={y} fill={fill} mark={data[dataIndex]?.level ?? ''} />
             )}
@@ -95,7 +98,3 @@ export function ProgressChart({ taskType, points }: ProgressSeries): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  plot: { height: HEIGHT },
-});

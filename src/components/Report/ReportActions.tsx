@@ -8,6 +8,8 @@ import { t } from '../../locales';
 import type { Report } from '../../reports/report';
 import { reportDocument } from '../../reports/reportDocument';
 import { Actions } from '../UI/Actions';
+import type { ButtonProps } from '../UI/Button';
+import type { IconName } from '../UI/Icon';
 import { Notice } from '../UI/Notice';
 import { MailDialog } from './MailDialog';
 
@@ -20,6 +22,7 @@ export function ReportActions({ report, onDone }: { report: Report; onDone: () =
   const {
     mutate: run,
     isPending,
+    variables,
     isError,
     data,
   } = useMutation({
@@ -30,7 +33,15 @@ export function ReportActions({ report, onDone }: { report: Report; onDone: () =
         : documents[job](document);
     },
   });
-  const output = { shape: useRoom() === 'narrow' ? 'stacked' : 'pill', waiting: isPending } as const;
+  const shape = useRoom() === 'narrow' ? 'stacked' : 'pill';
+  // Only the job under way waits, so that a dialog that never answers blocks no other.
+  const button = (job: Job, icon: IconName, label: string): ButtonProps => ({
+    shape,
+    icon,
+    label,
+    waiting: isPending && variables === job,
+    onPress: () => run(job),
+  });
 
   return (
     <>
@@ -39,19 +50,12 @@ export function ReportActions({ report, onDone }: { report: Report; onDone: () =
       <Actions
         buttons={[
           {
-            ...output,
-            icon: 'mail-outline',
-            label: t('report.email'),
-            onPress: () => (settings?.mail ? setIsMailing(true) : run('share')),
+            ...button('share', 'mail-outline', t('report.email')),
+            ...(settings?.mail && { onPress: () => setIsMailing(true) }),
           },
-          { ...output, icon: 'print-outline', label: t('report.print'), onPress: () => run('print') },
-          { ...output, icon: 'share-outline', label: t('report.shareFile'), onPress: () => run('share') },
-          {
-            ...output,
-            icon: 'download-outline',
-            label: t('report.saveToFile'),
-            onPress: () => run('saveToFile'),
-          },
+          button('print', 'print-outline', t('report.print')),
+          button('share', 'share-outline', t('report.shareFile')),
+          button('saveToFile', 'download-outline', t('report.saveToFile')),
           { kind: 'primary', label: t('report.done'), onPress: onDone },
         ]}
       />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { pageWidth, space } from '../../constants/theme';
-import { useClientSizes } from '../../hooks/useLayout';
+import { space } from '../../constants/theme';
+import { useClientSizes, useColumnWidth } from '../../hooks/useLayout';
 import { fitFont } from '../../utils/fit';
 import { Button, type ButtonProps } from '../UI/Button';
 import { Row, Stack } from '../UI/Layout';
@@ -12,8 +12,9 @@ import { BarScale } from './Bar';
 
 /** A line that the client reads outside an item, where the screen may scroll. */
 export function ClientLine({ children, isHeading }: { children: string; isHeading?: boolean }): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const box = { width: Math.min(width, pageWidth.column) - 2 * space.large, height: height / 3 };
+  const { height } = useWindowDimensions();
+  // Its share of the height keeps the buttons in view at the largest text size.
+  const box = { width: useColumnWidth('column') - 2 * space.large, height: Math.max(height / 5, 200) };
   const size = fitFont([children], box, useClientSizes().text * (isHeading ? 1.25 : 0.85));
   return (
     <Text

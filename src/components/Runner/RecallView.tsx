@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useClientSizes } from '../../hooks/useLayout';
 import { useRunnerState } from '../../hooks/useRunnerState';
 import { offeredChoices } from '../../runner/answers';
 import type { QuestionStep } from '../../types/material';
+import { splitRecall } from '../../utils/grids';
 import { FittedLines } from '../Stimulus/FittedLines';
 import { Choices } from './Choices';
 import { Fitted } from './Fitted';
 import { LimitBar } from './LimitBar';
-import { QUESTION_SHARE, questionLines } from './questionLines';
+import { questionLines } from './questionLines';
 import { ScoringBar } from './ScoringBar';
 
 export function RecallView({ step }: { step: QuestionStep }): ReactNode {
   const cue = useRunnerState(({ help }) => help.cue);
   const strategy = useRunnerState(({ position }) => position?.run.options.strategy ?? 'none');
+  const sizes = useClientSizes();
   const choices = offeredChoices(step, cue);
   const lines = questionLines(step, cue, strategy);
   return (
@@ -22,12 +25,12 @@ export function RecallView({ step }: { step: QuestionStep }): ReactNode {
       <Fitted>
         {(box) => {
           if (choices.length === 0) return <FittedLines box={box} lines={lines} emphasis={1.2} />;
-          const choicesBox = { width: box.width, height: box.height * (1 - QUESTION_SHARE) };
+          const room = splitRecall(box, choices.length, sizes);
           return (
             <>
-              <FittedLines box={{ width: box.width, height: box.height * QUESTION_SHARE }} lines={lines} />
-              <View style={choicesBox}>
-                <Choices step={step} choices={choices} box={choicesBox} />
+              <FittedLines box={room.question} lines={lines} />
+              <View style={room.choices}>
+                <Choices step={step} choices={choices} box={room.choices} />
               </View>
             </>
           );

@@ -1,9 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRunner } from '../../contexts/services';
-import { useExit } from '../../hooks/useExit';
 import { useRunnerState } from '../../hooks/useRunnerState';
 import { t } from '../../locales';
 import { Dialog } from '../UI/Dialog';
@@ -39,7 +38,7 @@ export function RunnerView({ onExit }: { onExit: (exit: Exit) => void }): ReactN
   const runner = useRunner();
   const stage = useRunnerState((state) => state.stage);
   const [ending, setEnding] = useState<{ wasPaused: boolean } | null>(null);
-  const [exit, exitTo] = useExit(onExit);
+  const navigation = useNavigation();
 
   function askToEnd(): void {
     setEnding({ wasPaused: runner.getState().paused });
@@ -54,24 +53,26 @@ export function RunnerView({ onExit }: { onExit: (exit: Exit) => void }): ReactN
   async function end(): Promise<void> {
     setEnding(null);
     await runner.end();
-    if (runner.getState().stage === 'ended') exitTo('report');
+    if (runner.getState().stage === 'ended') onExit('report');
   }
 
-  // Android's back button comes here.
-  usePreventRemove(exit === null, () => (stage === 'finished' ? exitTo('report') : askToEnd()));
+  // Android's back button asks first. The runner's own exits go through.
+  usePreventRemove(stage !== 'finished', ({ data: { action } }) =>
+    action.type === 'GO_BACK' || action.type === 'POP' ? askToEnd() : navigation.dispatch(action),
+  );
 
   return (
     <>
       {stage !== 'finished' && <TopBar onEnd={askToEnd} />}
       <Notices />
-      <CurrentStep onLeave={() => exitTo('clients')} />
+      <CurrentStep onLeave={() => onExit('clients')} />
       {stage === 'finished' && (
         <Interlude
           title={t('runner.thanks')}
           text={t('runner.thanksText')}
           buttons={[
             { icon: 'arrow-undo-outline', label: t('runner.undo'), onPress: () => runner.undo() },
-            { kind: 'primary', label: t('runner.viewReport'), onPress: () => exitTo('report') },
+            { kind: 'primary', label: t('runner.viewReport'), onPress: () => onExit('report') },
           ]}
         />
       )}

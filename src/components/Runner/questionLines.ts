@@ -6,9 +6,6 @@ import type { QuestionStep } from '../../types/material';
 import type { CueKind, Strategy } from '../../types/session';
 import type { Line } from '../Stimulus/FittedLines';
 
-/** The question's share of the height is fixed, so that a cue never moves the choices under a hand. */
-export const QUESTION_SHARE = 0.36;
-
 /** The question and what supports it. A cue takes the strategy reminder's place, and the answer takes everything's. */
 export function questionLines(step: QuestionStep, cue: CueKind | null, strategy: Strategy): Line[] {
   const { prompt, answer, lead } = step.question;

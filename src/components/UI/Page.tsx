@@ -4,8 +4,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { color, pageWidth, space, typeScale } from '../../constants/theme';
-import { useIsPhone } from '../../hooks/useLayout';
+import { color, type pageWidth, space, typeScale } from '../../constants/theme';
+import { useColumnWidth, useIsPhone } from '../../hooks/useLayout';
 import { t } from '../../locales';
 import { Button } from './Button';
 import { Row, Stack } from './Layout';
@@ -13,6 +13,8 @@ import { Text } from './Text';
 
 /** Room kept between a field and the keyboard, enough for the field's error. */
 const KEYBOARD_CLEARANCE = 72;
+/** A client's name of more characters than this is set smaller, since the title does not scroll away. */
+const LONGEST_TITLE = 32;
 
 type Width = keyof typeof pageWidth;
 
@@ -20,7 +22,7 @@ type Width = keyof typeof pageWidth;
 export function useColumnStyle(width: Width = 'column'): StyleProp<ViewStyle> {
   return [
     styles.column,
-    { maxWidth: pageWidth[width], paddingHorizontal: useIsPhone() ? space.medium : space.gutter },
+    { maxWidth: useColumnWidth(width), paddingHorizontal: useIsPhone() ? space.medium : space.gutter },
   ];
 }
 
@@ -61,6 +63,7 @@ export function Page({ title, leading, action, footer, width, scrolls = true, ch
   const navigation = useNavigation();
   const column = useColumnStyle(width);
   const isPhone = useIsPhone();
+  const variant = title.length > LONGEST_TITLE ? 'section' : 'title';
   return (
     <Sheet>
       <Row style={[column, styles.bar]}>
@@ -68,8 +71,8 @@ export function Page({ title, leading, action, footer, width, scrolls = true, ch
           <Button shape="round" icon="arrow-back" label={t('back')} onPress={() => navigation.goBack()} />
         )}
         <Text
-          variant="title"
-          size={isPhone ? typeScale.title.fontSize - 2 : undefined}
+          variant={variant}
+          size={isPhone ? typeScale[variant].fontSize - 2 : undefined}
           role="heading"
           style={styles.title}
         >
