@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRunnerState } from '../../hooks/useRunnerState';
@@ -30,6 +30,11 @@ function UntilPresented({ children }: { children: ReactNode }): ReactNode {
   return isDue || wasDue ? children : null;
 }
 
+/** Memoized, because the stage is drawn twice for each step. */
+const Recall = memo(function Recall({ step }: { step: Step }): ReactNode {
+  return step.kind === 'board' ? <BoardView key={step.itemRef} step={step} /> : <RecallView step={step} />;
+});
+
 /**
  * An item's phases, all mounted behind the ready mark and then revealed by opacity,
  * because mounting one on its deadline would cost it frames.
@@ -53,10 +58,7 @@ export function Stage({ step }: { step: Step }): ReactNode {
       <Layer phase="delay">
         <DelayView />
       </Layer>
-      <Layer phase="recall">
-        {isStaged &&
-          (step.kind === 'board' ? <BoardView key={step.itemRef} step={step} /> : <RecallView step={step} />)}
-      </Layer>
+      <Layer phase="recall">{isStaged && <Recall step={step} />}</Layer>
     </View>
   );
 }
