@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -20,6 +21,10 @@ export function EventFields({ control, index }: { control: ClientControl; index:
   const name = `events.${index}.eventDate` as const;
   const { value, onChange } = useController({ control, name }).field;
   const day = typedPastDay(now).safeParse(value).data;
+  const remarks = compact([
+    day && formatDay(day) !== value && t('records.readAs', { day: formatDay(day) }),
+    day && !isRecent(day, now) && t('records.notRecent', { days: RECENT_DAYS }),
+  ]);
   return (
     <Row wraps align="flex-start">
       <Stack gap="small" fillsFrom={240}>
@@ -28,7 +33,7 @@ export function EventFields({ control, index }: { control: ClientControl; index:
           name={name}
           label={t('records.date')}
           testID="event-date"
-          hint={day && !isRecent(day, now) ? t('records.notRecent', { days: RECENT_DAYS }) : undefined}
+          hint={remarks.join(' · ')}
         >
           <CalendarButton
             label={t('records.pickDate')}
