@@ -1,4 +1,4 @@
-import { compact, meanBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { compact, meanBy, partition, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import { t } from '../locales';
 import { TASKS } from '../tasks';
@@ -82,14 +82,24 @@ function conditionsOf({ options, responses }: ScoredRun): Entry[] {
   ]);
 }
 
+/** A list missed with no taps or ticks cannot be counted, and the figure says so rather than flatter. */
+function partialRecallOf(responses: Response[]): Entry | false {
+  const lists = responses.filter(({ answer, result }) => answer.length > 1 && result !== 'skipped');
+  const [marked, unmarked] = partition(lists, ({ recalled }) => recalled !== null);
+  const share = t('report.share', {
+    part: sumBy(marked, ({ recalled }) => recalled ?? 0),
+    whole: sumBy(marked, ({ answer }) => answer.length),
+  });
+  const value = unmarked.length > 0 ? t('report.unmarked', { share, count: unmarked.length }) : share;
+  return marked.length > 0 && entry(t('report.recalled'), value);
+}
+
 function detailsOf(run: ScoredRun, firstAsks: Response[]): Entry[] {
   const { taskType, options, responses, turns } = run;
   const { unit, source } = TASKS[taskType];
   const counted = (label: string, count: number): Entry | false => count > 0 && entry(label, count);
-  const share = (label: string, part: number, whole: number): Entry | false =>
-    whole > 0 && entry(label, t('report.share', { part, whole }));
-  const lists = responses.filter(({ recalled }) => recalled !== null);
   const first = countResults(responses.filter((response) => firstAsks.includes(response)));
+  const firstScored = first.correct + first.incorrect;
   const held = responses.filter(isUnaided).map(({ delayMs }) => delayMs);
   return compact([
     ...(unit === 'item' && responses.length > 0 ? conditionsOf(run) : []),
@@ -100,14 +110,12 @@ function detailsOf(run: ScoredRun, firstAsks: Response[]): Entry[] {
       sumBy(responses, ({ repeats }) => repeats),
     ),
     counted(t('report.interrupted'), responses.filter(({ interrupted }) => interrupted).length),
-    share(
-      t('report.recalled'),
-      sumBy(lists, ({ recalled }) => recalled ?? 0),
-      sumBy(lists, ({ answer }) => answer.length),
-    ),
+    partialRecallOf(responses),
     options.spacedFactId
       ? entry(t('report.longestInterval'), held.length > 0 ? seconds(Math.max(...held)) : '—')
-      : source !== 'bundled' && share(t('report.firstAsks'), first.correct, first.correct + first.incorrect),
+      : source !== 'bundled' &&
+        firstScored > 0 &&
+        entry(t('report.firstAsks'), t('report.share', { part: first.correct, whole: firstScored })),
     counted(t('report.turns'), turns),
   ]);
 }

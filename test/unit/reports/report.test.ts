@@ -69,3 +69,11 @@ it('says when a session was abandoned', async () => {
   await tablet.storage.sessions.abandonUnfinished('margaret', tablet.clock.date());
   expect((await tablet.report()).about).toContainEqual({ label: 'Status', value: 'Abandoned' });
 });
+
+it('says when partial recall leaves out a missed list that nobody marked', async () => {
+  const tablet = await inSession(['words']);
+  await tablet.score('correct', 'correct', 'incorrect', 'skipped', 'correct');
+  expect((await tablet.reported())[0]['List items recalled']).toBe(
+    '6 of 6, leaving out 1 missed list with no marks',
+  );
+});
