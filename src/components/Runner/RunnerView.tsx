@@ -11,8 +11,8 @@ import { Interlude } from './Interlude';
 import { Notices } from './Notices';
 import { PauseView } from './PauseView';
 import { PhaseAnnouncer } from './PhaseAnnouncer';
+import { SessionBar } from './SessionBar';
 import { Stage } from './Stage';
-import { TopBar } from './TopBar';
 
 export type Exit = 'report' | 'clients';
 
@@ -63,7 +63,7 @@ export function RunnerView({ onExit }: { onExit: (exit: Exit) => void }): ReactN
 
   return (
     <>
-      {stage !== 'finished' && <TopBar onEnd={askToEnd} />}
+      {stage !== 'finished' && <SessionBar onEnd={askToEnd} />}
       <Notices />
       <CurrentStep onLeave={() => onExit('clients')} />
       {stage === 'finished' && (

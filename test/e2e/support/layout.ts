@@ -3,7 +3,9 @@ export function layoutFaults({ clientTarget, clientText }) {
   const faults = [];
   const isOnShow = (node) =>
     node.checkVisibility({ opacityProperty: true }) &&
-    !node.closest('[aria-hidden="true"], [data-testid="dev-panel"], [data-testid="announcer"], svg, noscript');
+    !node.closest(
+      '[aria-hidden="true"], [data-testid="dev-panel"], [data-testid="announcer"], svg, noscript',
+    );
   const sticksOut = (inner, outer, sides) =>
     sides.some(
       (side) =>

@@ -41,7 +41,7 @@ function Place(): ReactNode {
   );
 }
 
-export function TopBar({ onEnd }: { onEnd: () => void }): ReactNode {
+export function SessionBar({ onEnd }: { onEnd: () => void }): ReactNode {
   const runner = useRunner();
   const paused = useRunnerState((state) => state.paused);
   const canUndo = useRunnerState((state) => state.canUndo);
