@@ -9,7 +9,7 @@ import type { Phase, PhasePlan } from './phases';
 import { Timer } from './Timer';
 
 /** How long a new question ignores taps, so that a double tap cannot reach it. */
-const TAP_GUARD_MS = 400;
+export const TAP_GUARD_MS = 400;
 
 export interface PlaybackState {
   /** Null between tasks and after the last. */

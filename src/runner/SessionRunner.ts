@@ -10,7 +10,7 @@ import { judgeSelection, nextCue, offeredChoices, withChoice } from './answers';
 import { type History, itemKey, type Position, questionKey, undoable } from './history';
 import { Journal } from './Journal';
 import { flipMove, type Moment, scoreMove } from './moves';
-import type { PlaybackServices, SoundFailure } from './Playback';
+import { type PlaybackServices, type SoundFailure, TAP_GUARD_MS } from './Playback';
 import { Presenter } from './Presenter';
 import type { RunnerState } from './RunnerState';
 
@@ -37,6 +37,7 @@ export class SessionRunner {
   /** Until when Resume may go on with the time that was left. */
   private resumableUntil = -Infinity;
   private pauses = 0;
+  private lastTap: { choice: string; at: number } | null = null;
   /** The client's records cannot change while a runner is open, so only its first Resume looks at them. */
   private hasStarted = false;
 
@@ -82,6 +83,10 @@ export class SessionRunner {
     const { armed, position, help, draft } = this.getState();
     const step = position?.step;
     if (!armed || step?.kind !== 'question' || !offeredChoices(step, help.cue).includes(choice)) return;
+    // A hand with a tremor taps twice, and would deselect what it has just chosen.
+    const at = this.services.clock.now();
+    if (choice === this.lastTap?.choice && at - this.lastTap.at < TAP_GUARD_MS) return;
+    this.lastTap = { choice, at };
     const selection = withChoice(step, draft.selection, choice);
     this.presenter.update({ draft: { ...draft, selection, tapMs: this.presenter.recallMs } });
   }

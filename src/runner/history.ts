@@ -29,7 +29,7 @@ export interface Position {
 
 export const NO_HELP: Help = { cue: null, repeats: 0 };
 
-export const EMPTY_HISTORY: History = {
+const EMPTY_HISTORY: History = {
   entries: 0,
   runs: [],
   begunRuns: [],

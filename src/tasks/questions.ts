@@ -5,7 +5,7 @@ import type { AnswerFormat, TaskOptions } from '../types/session';
 import { cueLadder } from './cues';
 
 /** A task's own delay, given the session's. */
-export const delayFor = ({ delayedRecall }: Pick<TaskOptions, 'delayedRecall'>, delayMs: number): number =>
+const delayFor = ({ delayedRecall }: Pick<TaskOptions, 'delayedRecall'>, delayMs: number): number =>
   delayedRecall ? Math.max(delayMs, DELAYED_RECALL_MS) : delayMs;
 
 /** Walks through each item's questions in turn, one move each. */

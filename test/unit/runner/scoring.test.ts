@@ -30,9 +30,20 @@ describe('a tapped choice', () => {
   it('cannot be scored against the key until the selection is complete', async () => {
     const tablet = await atQuestion('words');
     const [first, second] = tablet.step.question.answer;
-    await tapAndScore(tablet, [first, second, second]);
+    await tapAndScore(tablet, [second, first, second]);
     expect(tablet.state.draft.selection).toEqual([first]);
     expect(await tablet.responses()).toEqual([]);
+  });
+
+  it('stays selected through a double tap, and is deselected by a later one', async () => {
+    const tablet = await atQuestion('sentences');
+    const [choice] = tablet.step.question.choices;
+    const selectionAfter = (ms) => {
+      tablet.clock.advance(ms);
+      tablet.runner.select(choice);
+      return tablet.state.draft.selection;
+    };
+    expect([0, 399, 1].map(selectionAfter)).toEqual([[choice], [choice], []]);
   });
 
   it('gives way to the clinician’s score', async () => {
