@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions, VIEWPORTS } from './test/e2e/support/browser';
 
-const { PREVIEW_DIR = 'dev/dist', PREVIEW_PORT = '8790' } = process.env;
+const PREVIEW_DIR = process.env.PREVIEW_DIR ?? 'dev/dist';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8790';
 const baseURL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 export default defineConfig({

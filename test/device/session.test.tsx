@@ -4,6 +4,7 @@ import { expect, it, jest } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { shareAsync } from 'expo-sharing';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import '../../index';
 import { openMemoryDatabase } from '../support/sqlite';
@@ -50,6 +51,10 @@ it('runs a session on the production entry, from a new client to a shared report
 
   await press('Add client');
   fireEvent.changeText(screen.getByLabelText('First name'), 'Zoë');
+  await press('Pick the year');
+  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, new Date(1948, 5)));
+  if (Platform.OS === 'ios') await press('Choose');
+  expect(screen.getByLabelText('Birth year')).toHaveDisplayValue('1948');
   await press(
     'Save',
     'Start session',
@@ -69,6 +74,13 @@ it('runs a session on the production entry, from a new client to a shared report
   }
   // Each item: the list's purpose, its two words and the question.
   expect(engine.requests).toHaveLength(5 * 4);
+
+  if (Platform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await pass(250);
+    expect(screen.getByText('End this session?')).toBeOnTheScreen();
+    await press('Cancel');
+  }
 
   await press('Begin');
   for (let item = 0; item < 5; item++) {
