@@ -32,7 +32,7 @@ export function DeleteClient({ client, onDeleted }: { client: Client; onDeleted:
           buttons={[
             {
               kind: 'danger',
-              label: t('client.confirmDelete'),
+              label: t(removal.isPending ? 'client.deleting' : 'client.confirmDelete'),
               waiting: removal.isPending,
               onPress: () => removal.mutate(undefined, { onSuccess: onDeleted }),
             },

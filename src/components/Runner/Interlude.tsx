@@ -14,7 +14,7 @@ import { BarScale } from './Bar';
 export function ClientLine({ children, isHeading }: { children: string; isHeading?: boolean }): ReactNode {
   const { height } = useWindowDimensions();
   // Its share of the height keeps the buttons in view at the largest text size.
-  const box = { width: useColumnWidth('column') - 2 * space.large, height: Math.max(height / 5, 200) };
+  const box = { width: useColumnWidth('column') - 2 * space.large, height: Math.max(height / 6, 168) };
   const size = fitFont([children], box, useClientSizes().text * (isHeading ? 1.25 : 0.85));
   return (
     <Text
