@@ -14,6 +14,8 @@ const project = (displayName, platform, folder) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // By default a core is left idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     project('unit', 'ios', 'unit'),
     project('ios', 'ios', 'device'),
